@@ -9,7 +9,15 @@ export default [
   ...reactNative.filter(block => !isForTypes(block)),
   {
     files: ['**/*.{js,jsx,cjs}'],
-    languageOptions: { globals: globals.es2021 },
+    languageOptions: {
+      globals: {
+        ...globals.es2021,
+        atob: 'readonly',
+        btoa: 'readonly',
+        performance: 'readonly',
+        TextEncoder: 'readonly',
+      },
+    },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'react/react-in-jsx-scope': 'off',

@@ -13,7 +13,9 @@ async function keepThisBuild() {
 }
 
 async function dropOlderBuilds() {
-  const older = (await caches.keys()).filter(name => name !== CACHE);
+  const older = (await caches.keys()).filter(
+    name => name.startsWith('app-') && name !== CACHE,
+  );
   await Promise.all(older.map(name => caches.delete(name)));
   await self.clients.claim();
 }
