@@ -20,6 +20,7 @@ module.exports = {
   // protocol/ would otherwise load the server's copies of these.
   moduleNameMapper: {
     '^zod$': require.resolve('zod'),
+    '^moment$': require.resolve('moment'),
     '^(@noble/.*)$': '<rootDir>/node_modules/$1',
   },
   modulePaths: ['<rootDir>/node_modules'],
@@ -31,5 +32,5 @@ module.exports = {
     '\\.ttf$': Object.values(preset.transform).at(-1),
   },
   transformIgnorePatterns: [`node_modules/(?!${shippedAsModules.join('|')})`],
-  setupFiles: ['<rootDir>/tests/support/setUpPhone.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhone.js'],
 };

@@ -1,0 +1,20 @@
+// Node and Chromium have these, so only a phone would show that the app depends on one.
+module.exports = [
+  'Array.prototype.toSorted',
+  'BroadcastChannel',
+  'FinalizationRegistry',
+  'Intl.DisplayNames',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.PluralRules',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'ReadableStream',
+  'TextDecoder',
+  'AbortSignal.any',
+  'AbortSignal.timeout',
+  'AbortSignal.prototype.throwIfAborted',
+  'crypto.randomUUID',
+  'crypto.subtle',
+  'structuredClone',
+];
