@@ -1,0 +1,76 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+import { Button } from './Button.jsx';
+import { Dialog } from './Dialog.jsx';
+import { Feedback } from './feedback.js';
+import { Toast } from './Toast.jsx';
+
+function Question({ title, text, action, cancel, danger, icon, onAnswer }) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      icon={icon ?? (danger ? 'alert' : 'help')}
+      tone={danger ? 'danger' : 'info'}
+      title={title}
+      text={text}
+      onDismiss={() => onAnswer(false)}
+    >
+      <Button
+        kind={danger ? 'danger' : 'primary'}
+        label={action}
+        onPress={() => onAnswer(true)}
+      />
+      <Button
+        kind="secondary"
+        label={cancel ?? t('common.cancel')}
+        onPress={() => onAnswer(false)}
+      />
+    </Dialog>
+  );
+}
+
+/** Holds its children's dialogs, sheets and toasts, so that what covers it covers them too. */
+export function FeedbackHost({ children }) {
+  const [news, setNews] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const newsCount = useRef(0);
+  const answer = useRef(null);
+
+  const feedback = useMemo(
+    () => ({
+      toast: (text, tone = 'success') =>
+        setNews({ text, tone, id: ++newsCount.current }),
+      confirm: asked =>
+        new Promise(resolve => {
+          answer.current?.(false);
+          answer.current = resolve;
+          setQuestion(asked);
+        }),
+    }),
+    [],
+  );
+  const clearNews = useCallback(() => setNews(null), []);
+
+  function settle(agreed) {
+    setQuestion(null);
+    answer.current(agreed);
+  }
+
+  return (
+    <Feedback.Provider value={feedback}>
+      <Portal.Host>
+        {children}
+        {question && <Question {...question} onAnswer={settle} />}
+      </Portal.Host>
+      {news && (
+        <Toast
+          key={news.id}
+          text={news.text}
+          tone={news.tone}
+          onDone={clearNews}
+        />
+      )}
+    </Feedback.Provider>
+  );
+}

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { tw, useTheme } from '../theme/index.js';
+import { useCovered } from './Coverable.jsx';
+import { Field } from './Field.jsx';
+import { Icon } from './Icon.jsx';
+
+/** `icon` stands at its start and `right`, an IconButton, at its end. Other props go to the input. */
+export function TextField({
+  label,
+  hideLabel,
+  required,
+  hint,
+  error,
+  onBrand,
+  readOnly,
+  icon,
+  right,
+  value,
+  style,
+  ...input
+}) {
+  const { colors } = useTheme();
+  const covered = useCovered();
+  return (
+    <Field
+      label={hideLabel ? undefined : label}
+      {...{ required, hint, error, onBrand, style }}
+    >
+      <View>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={!!error}
+          accessibilityHint={error || hint}
+          value={value ?? ''}
+          error={!!error}
+          editable={!readOnly && !covered}
+          // Participants' details stay out of the keyboard's and the system's suggestions.
+          autoComplete="off"
+          autoCorrect={false}
+          placeholderTextColor={colors.outline}
+          outlineColor={readOnly ? colors.border : colors.outline}
+          outlineStyle={tw`rounded-xl`}
+          style={{ backgroundColor: readOnly ? colors.page : colors.card }}
+          contentStyle={tw.style(
+            icon && 'pl-11',
+            right && 'pr-12',
+            input.multiline && 'min-h-24 py-3',
+          )}
+          {...input}
+        />
+        {icon && (
+          <View
+            pointerEvents="none"
+            style={tw`absolute inset-y-0 left-3 z-10 justify-center`}
+          >
+            <Icon name={icon} color="muted" />
+          </View>
+        )}
+        {right && (
+          <View style={tw`absolute inset-y-0 right-1 z-10 justify-center`}>
+            {right}
+          </View>
+        )}
+      </View>
+    </Field>
+  );
+}

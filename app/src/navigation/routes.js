@@ -1,0 +1,41 @@
+import HomeScreen from '../features/home/HomeScreen.jsx';
+import ScanScreen from '../features/scan/ScanScreen.jsx';
+import ParticipantFormScreen from '../features/participants/ParticipantFormScreen.jsx';
+import ParticipantDetailScreen from '../features/participants/ParticipantDetailScreen.jsx';
+import BaselineFormScreen from '../features/forms/BaselineFormScreen.jsx';
+import UltrasoundFormScreen from '../features/forms/UltrasoundFormScreen.jsx';
+import SyncScreen from '../features/sync/SyncScreen.jsx';
+import ConflictScreen from '../features/sync/ConflictScreen.jsx';
+import ImagesScreen from '../features/images/ImagesScreen.jsx';
+import ImageEditScreen from '../features/images/ImageEditScreen.jsx';
+import DonateScreen from '../features/donate/DonateScreen.jsx';
+import SettingsScreen from '../features/settings/SettingsScreen.jsx';
+
+/** `title` is the key of a text. `options` go to the stack. */
+export const ROUTES = {
+  Home: { screen: HomeScreen, title: 'home.title' },
+  Scan: {
+    screen: ScanScreen,
+    title: 'scan.title',
+    options: { headerShown: false },
+  },
+  ParticipantForm: {
+    screen: ParticipantFormScreen,
+    title: 'participants.titleForm',
+  },
+  ParticipantDetail: {
+    screen: ParticipantDetailScreen,
+    title: 'participants.titleDetail',
+  },
+  BaselineForm: { screen: BaselineFormScreen, title: 'forms.titleBaseline' },
+  UltrasoundForm: {
+    screen: UltrasoundFormScreen,
+    title: 'forms.titleUltrasound',
+  },
+  Sync: { screen: SyncScreen, title: 'sync.title' },
+  Conflict: { screen: ConflictScreen, title: 'sync.titleConflict' },
+  Images: { screen: ImagesScreen, title: 'images.title' },
+  ImageEdit: { screen: ImageEditScreen, title: 'images.titleEdit' },
+  Donate: { screen: DonateScreen, title: 'donate.title' },
+  Settings: { screen: SettingsScreen, title: 'settings.title' },
+};
