@@ -10,7 +10,7 @@ const NUMBER_SPACING = /[\s\u2010-\u2015\u2212-]/g;
 
 // Standard order on one consonant: vowel, tone mark, other signs, sara am.
 const MARK_ORDER =
-  '\u0e38\u0e39\u0e3a\u0e31\u0e34\u0e35\u0e36\u0e37\u0e47\u0e48\u0e49\u0e4a\u0e4b\u0e4c\u0e4e\u0e4d\u0e33';
+  '\u0e3a\u0e38\u0e39\u0e31\u0e34\u0e35\u0e36\u0e37\u0e47\u0e48\u0e49\u0e4a\u0e4b\u0e4c\u0e4e\u0e4d\u0e33';
 
 const orderMarks = marks =>
   [...new Set(marks)]
@@ -28,7 +28,7 @@ const visible = text => text.replace(INVISIBLE, '').replace(HALF_CHARACTER, '');
 
 /** Free text that may hold line breaks. */
 export const cleanNote = text =>
-  unifyThai(visible(text).normalize('NFC')).replace(/\r\n?/g, '\n').trim();
+  unifyThai(visible(text)).normalize('NFC').replace(/\r\n?/g, '\n').trim();
 
 export const arabicDigits = text =>
   text.replace(THAI_DIGIT, digit => digit.charCodeAt(0) - 0x0e50);

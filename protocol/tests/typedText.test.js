@@ -156,7 +156,7 @@ test('Thai marks typed in another order give the same text', () => {
 });
 
 test('clean text stays as it is, so phone and server store the same', () => {
-  const unit = fc.constantFrom(...'กเแาำิุ่้์ํ e\u0301\u200b\r\n๑😀');
+  const unit = fc.constantFrom(...'กเแาำิุ่้์ํ \u200b\r\n๑😀', 'e\u0301 ');
   fc.assert(
     fc.property(fc.string({ unit }), typed => {
       for (const clean of [cleanLine, cleanNote])

@@ -5,7 +5,7 @@ import {
   uploadRequest,
 } from '../../protocol/requestSchemas.js';
 import { downloadPage } from '../sync/download.js';
-import { lostCommits } from '../sync/history.js';
+import { lastCommit, lostCommits } from '../sync/history.js';
 import { uploadChanges } from '../sync/upload.js';
 
 const config = { access: 'useRecords' };
@@ -36,6 +36,8 @@ export default async function syncRoutes(app) {
     { config, schema: { body: lostCommitsRequest } },
     ({ user, body }) =>
       asSite(user.siteId, async tx => ({
+        siteId: user.siteId,
+        head: (await lastCommit(tx, user.siteId)).name,
         lost: await lostCommits(tx, user.siteId, body.commits),
       })),
   );

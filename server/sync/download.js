@@ -76,6 +76,7 @@ export async function downloadPage(tx, user, query) {
     cursor: head.name ? `${position}.${remaining}.${head.name}` : '',
     more,
     remaining,
+    siteId,
     head: head.name,
     staffTag,
     staff: staffTag === query.staffTag ? null : staff,
