@@ -1,0 +1,12 @@
+/**
+ * A refusal that the officer is told about. Nothing was saved.
+ * Codes: 'invalid' (with `problems`), 'check_digit', 'national_id_known' (with `participant`),
+ * 'form_locked', 'too_many_images', 'different_people', 'already_settled', 'not_found',
+ * 'changed_meanwhile', 'being_sent', 'other_site' and 'newer_database'.
+ */
+export class RecordError extends Error {
+  constructor(code, details) {
+    super(`The record was not saved: ${code}`);
+    Object.assign(this, { code, ...details });
+  }
+}
