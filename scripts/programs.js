@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 
 const findIn = (folders, names) =>
@@ -20,5 +20,5 @@ export function findPostgresFolder() {
     [...PATH, ...versions.map(version => join(debian, version, 'bin'))],
     ['initdb'],
   );
-  return initdb && dirname(initdb);
+  return initdb && dirname(realpathSync(initdb));
 }

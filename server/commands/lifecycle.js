@@ -1,3 +1,5 @@
+const LONGEST_STOP_MS = 20_000;
+
 export function readPort(env, fallback) {
   const port = env.PORT?.trim() || String(fallback);
   if (!/^\d{1,5}$/.test(port) || Number(port) > 65535) {
@@ -6,10 +8,18 @@ export function readPort(env, fallback) {
   return Number(port);
 }
 
-/** Lets requests under way finish before the process ends. */
+/** Lets requests under way finish. One that is cut off is rolled back, and its phone repeats it. */
 export function stopOnSignal(stop) {
   let stopping;
+  async function end() {
+    setTimeout(() => {
+      console.error('cca-capture: Stopped with connections still open.');
+      process.exit(0);
+    }, LONGEST_STOP_MS);
+    await stop();
+    process.exit(0);
+  }
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
+    process.on(signal, () => (stopping ??= end()));
   }
 }

@@ -1,50 +1,85 @@
 import { DEMO_SECRET_KEY } from '../demo/accounts.js';
 
 const SHORTEST_KEY = 32;
-const FEWEST_KEY_CHARACTERS = 10;
+const FEWEST_KEY_CHARACTERS = 8;
 const MAKE_A_KEY = 'Make one with: openssl rand -hex 32';
 
 // No message repeats a value: an address can hold a password.
 
-export function databaseUrlFault(name, value) {
-  if (!/^postgres(ql)?:\/\//.test(value)) {
-    return `${name} must name a PostgreSQL database, like postgres://USER:PASSWORD@HOST/DATABASE.`;
-  }
-}
+export const textOf = (env, name) => env[name]?.trim() ?? '';
 
-function secretKeyFault(key) {
-  if (key === DEMO_SECRET_KEY) {
-    return `SECRET_KEY is the demo's, which is public. ${MAKE_A_KEY}`;
+/** Runs every reader, so that one error lists all that is wrong, and joins their answers. */
+function readAll(env, readers) {
+  const settings = {};
+  const faults = [];
+  for (const read of readers) {
+    try {
+      Object.assign(settings, read(env, settings));
+    } catch (error) {
+      faults.push(error.message);
+    }
   }
-  if (key.length < SHORTEST_KEY) {
-    return `SECRET_KEY must have at least ${SHORTEST_KEY} characters. ${MAKE_A_KEY}`;
-  }
-  const repeats = /(.{8}).*\1/s.test(key);
-  if (repeats || new Set(key).size < FEWEST_KEY_CHARACTERS) {
-    return `SECRET_KEY repeats itself, so it could be guessed. ${MAKE_A_KEY}`;
-  }
-}
-
-function publicUrlFault(address) {
-  const url = URL.parse(address);
-  if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`) {
-    return 'PUBLIC_URL must be the https address that phones use, with no path, like https://screening.example.org.';
-  }
-}
-
-/** What every command on a real database needs. Throws with all faults, the caller's too. */
-export function readSettings(env, otherFaults = []) {
-  const databaseUrl = env.DATABASE_URL?.trim() ?? '';
-  const secretKey = env.SECRET_KEY?.trim() ?? '';
-  const publicUrl = env.PUBLIC_URL?.trim() ?? '';
-  const faults = [
-    databaseUrlFault('DATABASE_URL', databaseUrl),
-    secretKeyFault(secretKey),
-    publicUrlFault(publicUrl),
-    ...otherFaults,
-  ].filter(Boolean);
   if (faults.length > 0) {
     throw new Error(['Correct these settings:', ...faults].join('\n  - '));
   }
-  return { databaseUrl, secretKey, publicUrl: new URL(publicUrl).origin };
+  return settings;
 }
+
+function postgresUrl(env, name) {
+  const url = textOf(env, name);
+  if (!/^postgres(ql)?:\/\//.test(url)) {
+    throw new Error(
+      `${name} must name a PostgreSQL database, like postgres://USER:PASSWORD@HOST/DATABASE.`,
+    );
+  }
+  return url;
+}
+
+const readDatabaseUrl = env => ({
+  databaseUrl: postgresUrl(env, 'DATABASE_URL'),
+});
+
+const readOwnerUrl = env =>
+  textOf(env, 'OWNER_DATABASE_URL')
+    ? { ownerUrl: postgresUrl(env, 'OWNER_DATABASE_URL') }
+    : {};
+
+function readSecretKey(env) {
+  const secretKey = textOf(env, 'SECRET_KEY');
+  const refuse = fault => {
+    throw new Error(`SECRET_KEY ${fault}. ${MAKE_A_KEY}`);
+  };
+  if (secretKey === DEMO_SECRET_KEY) refuse("is the demo's, which is public");
+  if (secretKey.length < SHORTEST_KEY) {
+    refuse(`must have at least ${SHORTEST_KEY} characters`);
+  }
+  if (
+    new Set(secretKey).size < FEWEST_KEY_CHARACTERS ||
+    /(.{10}).*\1|01234567|12345678|abcdefgh|qwertyui|password|change.?me/i.test(
+      secretKey,
+    )
+  ) {
+    refuse('follows a pattern, so it could be guessed');
+  }
+  return { secretKey };
+}
+
+function readPublicUrl(env) {
+  const url = URL.parse(textOf(env, 'PUBLIC_URL'));
+  if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`) {
+    throw new Error(
+      'PUBLIC_URL must be the https address that phones use, with no path, like https://screening.example.org.',
+    );
+  }
+  return { publicUrl: url.origin };
+}
+
+/** What every command on a real database needs, and what `moreReaders` add. */
+export const readSettings = (env, moreReaders = []) =>
+  readAll(env, [
+    readDatabaseUrl,
+    readOwnerUrl,
+    readSecretKey,
+    readPublicUrl,
+    ...moreReaders,
+  ]);

@@ -21,5 +21,10 @@ export async function migrate(owner) {
     provider: { getMigrations },
   });
   const { error } = await migrator.migrateToLatest();
+  if (/executed migration .* is missing/.test(error?.message)) {
+    throw new Error(
+      'This database was migrated by a newer release of cca-capture. Install that release, or restore a backup from before it.',
+    );
+  }
   if (error) throw error;
 }
