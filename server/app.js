@@ -7,6 +7,7 @@ import { validatorCompiler } from './http/validation.js';
 import authRoutes from './routes/auth.js';
 import healthRoutes from './routes/health.js';
 import imageRoutes from './routes/images.js';
+import openapiRoutes from './routes/openapi.js';
 import syncRoutes from './routes/sync.js';
 import { pinSecretKey } from './secretKey.js';
 
@@ -27,6 +28,7 @@ export async function buildServer({
   publicUrl,
   now = () => new Date(),
   logStream,
+  firstCheck,
   fastifyOptions,
 }) {
   await pinSecretKey(database, secretKey);
@@ -65,11 +67,13 @@ export async function buildServer({
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  if (firstCheck) app.addHook('onRequest', firstCheck);
   installGate(app);
 
   app.register(healthRoutes);
   app.register(authRoutes);
   app.register(syncRoutes);
   app.register(imageRoutes);
+  app.register(openapiRoutes);
   return app;
 }

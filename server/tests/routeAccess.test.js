@@ -90,6 +90,7 @@ const withBody = (url, payload) => caller =>
 const EXPECTATIONS = {
   'GET /health': { statuses: everyone },
   'HEAD /health': { statuses: everyone },
+  'GET /openapi.json': { statuses: everyone },
   'POST /auth/login': {
     statuses: everyone,
     call: withBody('/auth/login', {
