@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildSqlite } from './buildSqlite.js';
 import { findChromium, findPostgresFolder } from './programs.js';
 import { startScratchPostgres } from './scratchPostgres.js';
 
@@ -34,6 +35,7 @@ const STEPS = [
   },
   {
     name: 'sync',
+    needs: 'better-sqlite3',
     command: nodeTests(
       ['database', 'sync', 'session'].flatMap(part =>
         filesIn(`app/tests/${part}`, '.node.js'),
@@ -48,13 +50,25 @@ const STEPS = [
     needs: 'Chromium',
     command: nodeTests('--test-concurrency=2', filesIn('e2e')),
   },
+  {
+    name: 'package',
+    needs: 'PostgreSQL',
+    // It installs from the registry several times, which takes minutes.
+    onlyInCi: true,
+    command: nodeTests(filesIn('scripts/tests')),
+  },
 ];
 
-const FOUND = { PostgreSQL: findPostgresFolder(), Chromium: findChromium() };
+const FINDERS = {
+  PostgreSQL: findPostgresFolder,
+  Chromium: findChromium,
+  'better-sqlite3': buildSqlite,
+};
+const { CI } = process.env;
 
-async function passes({ needs, command: [program, ...args] }) {
+async function passes({ name, command: [program, ...args] }) {
   const postgres =
-    needs === 'PostgreSQL' ? await startScratchPostgres() : undefined;
+    name === 'postgres' ? await startScratchPostgres() : undefined;
   const env = { ...process.env, TEST_DATABASE_URL: postgres?.url };
   const { status } = spawnSync(program, args, { stdio: 'inherit', env });
   postgres?.remove();
@@ -70,18 +84,29 @@ if (unknown) {
   process.exit(2);
 }
 
-const summary = [];
-for (const step of STEPS.filter(
-  ({ name }) => asked.length === 0 || asked.includes(name),
-)) {
-  console.log(`\n=== ${step.name}`);
-  let outcome;
-  if (step.needs && !FOUND[step.needs]) {
-    outcome = `${process.env.CI ? 'FAILED' : 'skipped'}: ${step.needs} was not found`;
-  } else {
-    outcome = (await passes(step)) ? 'passed' : 'FAILED';
+async function outcomeOf(step) {
+  if (step.onlyInCi && !CI && !asked.includes(step.name)) {
+    return `skipped: runs in CI, or with npm test -- ${step.name}`;
   }
-  summary.push(`${step.name.padEnd(10)}${outcome}`);
-  if (outcome.startsWith('FAILED')) process.exitCode = 1;
+  if (step.needs && !FINDERS[step.needs]()) {
+    return `${CI ? 'FAILED' : 'skipped'}: ${step.needs} was not found`;
+  }
+  return (await passes(step)) ? 'passed' : 'FAILED';
 }
-console.log(`\n${summary.join('\n')}`);
+
+const outcomes = new Map();
+for (const step of STEPS) {
+  if (asked.length > 0 && !asked.includes(step.name)) continue;
+  console.log(`\n=== ${step.name}`);
+  outcomes.set(step.name, await outcomeOf(step));
+}
+
+console.log();
+for (const [name, outcome] of outcomes) console.log(name.padEnd(10) + outcome);
+const [passed, failed, skipped] = ['passed', 'FAILED', 'skipped'].map(
+  word => [...outcomes.values()].filter(text => text.startsWith(word)).length,
+);
+console.log(
+  `\n${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}`,
+);
+process.exitCode = failed > 0 ? 1 : 0;
