@@ -1,1 +1,60 @@
-export default { th: {}, en: {} };
+import { LIMITS } from '../../../../protocol/limits.js';
+
+const { adultAge, massSizeMm, imagesPerVisit } = LIMITS;
+
+export default {
+  th: {
+    required: 'โปรดระบุข้อนี้',
+    invalid: 'ใช้ค่านี้ไม่ได้ โปรดระบุใหม่',
+    too_long: 'ข้อความยาวเกินไป โปรดย่อให้สั้นลง',
+    out_of_range: 'ตัวเลขเกินช่วงที่รับได้ โปรดตรวจอีกครั้ง',
+    whole_number: 'พิมพ์เป็นจำนวนเต็ม ไม่มีทศนิยมหรือเครื่องหมาย',
+    not_program_id: 'พิมพ์รหัสผู้เข้าร่วมเป็นตัวเลข ไม่เกิน 10 หลัก',
+    program_id_digits: 'พิมพ์รหัส 5 ถึง 10 หลักตามแบบฟอร์มกระดาษ',
+    program_id_in_use: 'รหัสนี้มีผู้ใช้แล้ว โปรดตรวจกับแบบฟอร์มกระดาษ',
+    national_id_digits: 'พิมพ์เลขให้ครบ 13 หลักตามบัตรประชาชน',
+    phone_digits: 'พิมพ์เบอร์ 9 หรือ 10 หลัก หรือเว้นว่างไว้',
+    date_format: 'พิมพ์ วัน/เดือน/ปี เช่น 05/03/2510',
+    date_short_year: 'พิมพ์ปีให้ครบ 4 หลัก',
+    date_unreal: 'ไม่มีวันที่นี้ในปฏิทิน โปรดตรวจวัน เดือน และปี',
+    date_in_future: 'วันที่นี้ยังมาไม่ถึง โปรดตรวจวัน เดือน และปี',
+    under_age: `ผู้เข้าร่วมต้องมีอายุ ${adultAge} ปีขึ้นไป โปรดตรวจปีเกิด`,
+    consent_needed: 'ต้องได้รับความยินยอมก่อนจึงจะบันทึกได้',
+    mass_size: `พิมพ์ขนาด 1 ถึง ${massSizeMm} มม.`,
+    needs_mass: 'ระบุได้เมื่อพบก้อนเท่านั้น โปรดลบออกหรือแก้จำนวนก้อน',
+    normal_with_findings:
+      'พบก้อนหรือท่อน้ำดีขยาย จึงสรุปว่าปกติไม่ได้ โปรดแก้ผลสรุปหรือสิ่งตรวจพบ',
+    must_refer: 'ผู้ที่สงสัยมะเร็งต้องส่งต่อตรวจ CT/MRI',
+    not_staff: 'ไม่ใช่เจ้าหน้าที่ของหน่วยนี้ โปรดเลือกคนอื่น',
+    cannot_change: 'ข้อนี้แก้ไขไม่ได้ โปรดใช้ค่าเดิม',
+    change_id_reused: 'การแก้ไขนี้ซ้ำกับรายการอื่น โปรดบันทึกอีกครั้ง',
+    too_many_images: `แนบได้ไม่เกิน ${imagesPerVisit} ภาพต่อการตรวจ โปรดลบบางภาพก่อน`,
+  },
+  en: {
+    required: 'Please fill this in.',
+    invalid: 'This value cannot be used. Enter it again.',
+    too_long: 'This is too long. Shorten it.',
+    out_of_range: 'This number is out of range. Check it again.',
+    whole_number: 'Type a whole number, with no point or sign.',
+    not_program_id: 'Type the participant ID in digits, 10 at most.',
+    program_id_digits: 'Type the 5 to 10 digits on the paper form.',
+    program_id_in_use: 'This ID is already in use. Check the paper form.',
+    national_id_digits: 'Type all 13 digits on the ID card.',
+    phone_digits: 'Type 9 or 10 digits, or leave it blank.',
+    date_format: 'Type day/month/year, such as 05/03/1967.',
+    date_short_year: 'Type all four digits of the year.',
+    date_unreal: 'There is no such date. Check the day, month and year.',
+    date_in_future: 'This date is in the future. Check it again.',
+    under_age: `A participant must be ${adultAge} or older. Check the year.`,
+    consent_needed: 'Consent is needed before you can save.',
+    mass_size: `Type a size from 1 to ${massSizeMm} mm.`,
+    needs_mass: 'This needs a mass. Clear it, or change the number of masses.',
+    normal_with_findings:
+      'A mass or a dilated duct cannot be normal. Change the conclusion or the finding.',
+    must_refer: 'A suspected case must be referred for CT or MRI.',
+    not_staff: 'This person is not on the staff of this site. Pick another.',
+    cannot_change: 'This cannot be changed. Put the earlier value back.',
+    change_id_reused: 'This change was mixed up with another. Save it again.',
+    too_many_images: `A visit holds ${imagesPerVisit} images at most. Delete one first.`,
+  },
+};
