@@ -32,5 +32,6 @@ export default [
   {
     files: ['*.cjs', 'scripts/**', 'tests/**', 'web/vite.config.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@react-native/no-deep-imports': 'off' },
   },
 ];

@@ -1,8 +1,9 @@
-// Makes the release bundle of each platform and compiles it, as a phone build would.
+// Makes each platform's release bundle, checks it and compiles it, as a phone build would. Keeps nothing.
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { findFaults } from './checkBundle.js';
 
 const HERMESC = join(
   'node_modules/hermes-compiler/hermesc',
@@ -11,35 +12,45 @@ const HERMESC = join(
   ],
   'hermesc',
 );
+const env = { CCA_SERVER_URL: 'https://server.example', ...process.env };
+const run = (command, args) =>
+  execFileSync(command, args, { stdio: ['ignore', 'ignore', 'inherit'], env });
+
+function bundleFor(platform, folder) {
+  const bundle = join(folder, `${platform}.js`);
+  run(process.execPath, [
+    'node_modules/react-native/cli.js',
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundle}`,
+    `--assets-dest=${folder}`,
+    `--sourcemap-output=${bundle}.map`,
+  ]);
+
+  const faults = findFaults(
+    readFileSync(bundle, 'utf8'),
+    JSON.parse(readFileSync(`${bundle}.map`, 'utf8')),
+    process.cwd(),
+  );
+  if (faults.length > 0) {
+    throw new Error(`The ${platform} bundle has faults:\n${faults.join('\n')}`);
+  }
+
+  run(HERMESC, ['-w', '-O', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  const megabytes = statSync(`${bundle}.hbc`).size / 1e6;
+  console.log(`${platform}: ${megabytes.toFixed(1)} MB of bytecode`);
+}
+
 const folder = mkdtempSync(join(tmpdir(), 'cca-bundle-'));
 try {
-  for (const platform of ['android', 'ios']) {
-    const bundle = join(folder, `${platform}.js`);
-    execFileSync(
-      process.execPath,
-      [
-        'node_modules/react-native/cli.js',
-        'bundle',
-        `--platform=${platform}`,
-        '--dev=false',
-        '--minify=false',
-        '--entry-file=index.js',
-        `--bundle-output=${bundle}`,
-      ],
-      {
-        stdio: 'inherit',
-        env: { CCA_SERVER_URL: 'https://server.example', ...process.env },
-      },
-    );
-    execFileSync(
-      HERMESC,
-      ['-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle],
-      { stdio: 'inherit' },
-    );
-    console.log(
-      `${platform}: ${statSync(`${bundle}.hbc`).size} bytes of bytecode`,
-    );
-  }
+  bundleFor('android', folder);
+  bundleFor('ios', folder);
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
 } finally {
   rmSync(folder, { recursive: true });
 }

@@ -63,13 +63,11 @@ module.exports = {
     return bytes.toString(encoding);
   },
   readDir: async path =>
-    fs
-      .readdirSync(path)
-      .map(name => ({
-        name,
-        path: `${path}/${name}`,
-        size: fs.statSync(`${path}/${name}`).size,
-      })),
+    fs.readdirSync(path).map(name => ({
+      name,
+      path: `${path}/${name}`,
+      size: fs.statSync(`${path}/${name}`).size,
+    })),
   async copyFile(from, to) {
     refuseExisting(to);
     write(to, fs.readFileSync(from));

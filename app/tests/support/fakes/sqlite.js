@@ -2,6 +2,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import loadSqlJs from 'sql.js';
+import { sqlJsRows } from '../sqlJsRows.js';
 import { folder, state } from './state.js';
 
 let engine;
@@ -20,25 +21,8 @@ function execute(database, sql, params) {
   if (failure) {
     throw new Error(failure);
   }
-  // Like the library, this runs only the first statement of the text.
-  const statement = database.prepare(sql);
-  try {
-    statement.bind(params.map(value => value ?? null));
-    const rows = [];
-    while (statement.step()) {
-      // The library keeps a row in a sorted map, so the order of columns is lost.
-      rows.push(
-        Object.fromEntries(
-          Object.entries(statement.getAsObject()).sort(([a], [b]) =>
-            a < b ? -1 : 1,
-          ),
-        ),
-      );
-    }
-    return rows.length > 0 ? { rows: { _array: rows } } : {};
-  } finally {
-    statement.free();
-  }
+  const rows = sqlJsRows(database, sql, params);
+  return rows.length > 0 ? { rows: { _array: rows } } : {};
 }
 
 export const sqliteBinding = {

@@ -1,0 +1,3 @@
+<resources>
+    <color name="teal">#0f766e</color>
+</resources>
