@@ -111,6 +111,15 @@ export function formRecords(store) {
           : { ...formView(store, entry), isBlank: entry.isBlank };
       }),
 
+    /** Stores a blank form as it is, so that it can be come back to or hold images. */
+    keep: (type, form) =>
+      store.transact(async tx => {
+        const entry = await openEntry(tx, type, form);
+        return entry.isBlank
+          ? write(tx, entry, entry.data)
+          : formView(store, entry);
+      }),
+
     complete: (type, form) =>
       store.transact(async tx => {
         const stored = await tx.get(type, form.id);

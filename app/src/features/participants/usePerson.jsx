@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loading, Screen } from '../../components/index.js';
+import { useLiveQuery } from '../../hooks/index.js';
+
+/** A participant with their forms. `data` is null when the phone does not have them. */
+export const usePerson = participantId =>
+  useLiveQuery(
+    phone => phone.participants.detail(participantId),
+    [participantId],
+  );
+
+/** The screen while usePerson has nobody to show. */
+export function PersonPending({ data, error }) {
+  const { t } = useTranslation();
+  const reason = error ? 'unreadable' : data === null && 'gone';
+  return (
+    <Screen>
+      {reason ? (
+        <EmptyState
+          icon="account-question"
+          title={t(`participants.${reason}`)}
+          text={t('participants.goBack')}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
