@@ -13,6 +13,7 @@ const looksIn = ({ colors, tones }) => ({
   danger: { ground: tones.danger.fill, ink: colors.onFill },
   plain: { ground: CLEAR, ink: colors.link },
   plainDanger: { ground: CLEAR, ink: colors.error },
+  plainBrand: { ground: CLEAR, ink: colors.brandText },
   onBrand: { ground: colors.onFill, ink: colors.brand },
   plainOnBrand: { ground: CLEAR, ink: colors.onFill },
 });

@@ -9,6 +9,7 @@ import ConflictScreen from '../features/sync/ConflictScreen.jsx';
 import ImagesScreen from '../features/images/ImagesScreen.jsx';
 import ImageEditScreen from '../features/images/ImageEditScreen.jsx';
 import DonateScreen from '../features/donate/DonateScreen.jsx';
+import ChangePinScreen from '../features/settings/ChangePinScreen.jsx';
 import SettingsScreen from '../features/settings/SettingsScreen.jsx';
 
 /** `title` is the key of a text. `options` go to the stack. */
@@ -37,5 +38,6 @@ export const ROUTES = {
   Images: { screen: ImagesScreen, title: 'images.title' },
   ImageEdit: { screen: ImageEditScreen, title: 'images.titleEdit' },
   Donate: { screen: DonateScreen, title: 'donate.title' },
+  ChangePin: { screen: ChangePinScreen, title: 'settings.changePin' },
   Settings: { screen: SettingsScreen, title: 'settings.title' },
 };

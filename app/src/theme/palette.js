@@ -33,6 +33,7 @@ export function paletteFor(dark) {
     brandText: pick('teal-800', 'teal-200'),
     onBrandMuted: 'teal-100',
     onBrandError: 'red-200',
+    onBrandFocus: 'teal-400',
   });
 
   // `ink` is written on `ground`, and white on `fill`.

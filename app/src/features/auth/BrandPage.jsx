@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../../components/index.js';
+import { tw, useTheme } from '../../theme/index.js';
+import { LanguageSwitch } from './LanguageSwitch.jsx';
+import { Mark } from './Mark.jsx';
+
+/** The mark above a teal sheet. The top is short, so that a keyboard leaves the sheet's first field in view. */
+export function BrandPage({ title, text, children }) {
+  const { t } = useTranslation();
+  const { colors, styles } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const sides = { paddingLeft: left + 24, paddingRight: right + 24 };
+  return (
+    <View
+      style={[
+        tw`flex-1`,
+        { backgroundColor: colors.brandGround, paddingTop: top },
+      ]}
+    >
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`grow`}
+      >
+        <View style={[tw`grow justify-center pb-5 pt-10`, sides]}>
+          <View style={tw`flex-row items-center justify-center gap-3`}>
+            <Mark size={64} />
+            <View style={tw`shrink`}>
+              <Text variant="display" color="brandText">
+                {t('common.appName')}
+              </Text>
+              <Text variant="small" color="muted">
+                {t('auth.tagline')}
+              </Text>
+            </View>
+          </View>
+          <LanguageSwitch style={[tw`absolute top-0`, { right: right + 8 }]} />
+        </View>
+        <View
+          style={[
+            tw`grow-[2] rounded-t-[40px] pt-5`,
+            { backgroundColor: colors.brand, paddingBottom: bottom + 12 },
+            sides,
+          ]}
+        >
+          <View style={[styles.column, tw`max-w-[420px] gap-3`]}>
+            <View style={tw`items-center`}>
+              <Text
+                role="heading"
+                variant="title"
+                color="onFill"
+                style={tw`text-center`}
+              >
+                {title}
+              </Text>
+              {!!text && (
+                <Text color="onBrandMuted" style={tw`text-center`}>
+                  {text}
+                </Text>
+              )}
+            </View>
+            {children}
+          </View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+export function Curtain() {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        tw`flex-1 items-center justify-center`,
+        { backgroundColor: colors.brandGround },
+      ]}
+    >
+      <Mark size={96} />
+    </View>
+  );
+}
