@@ -20,8 +20,6 @@ export function Tile({
   const [press] = useAction(onPress);
   return (
     <Tappable
-      aria-label={label}
-      accessibilityHint={detail || undefined}
       onPress={() => press()}
       style={[
         tw`flex-1 items-center justify-start gap-0.5 rounded-2xl px-2 py-3`,

@@ -1,7 +1,14 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { isSuspected } from '../../../../protocol/visitAnswers.js';
-import { Card, Icon, ListRow, Tappable, Text } from '../../components/index.js';
+import {
+  Button,
+  Card,
+  Icon,
+  Pill,
+  Tappable,
+  Text,
+} from '../../components/index.js';
 import { tw, useTheme } from '../../theme/index.js';
 import { describeValue } from '../../utils/describeRecord.js';
 import { useWords } from '../../utils/useWords.js';
@@ -49,7 +56,14 @@ export function VisitList({ person, onOpen, onImages, children }) {
   const { visits, imageCount } = person;
   const pictured = visits.find(visit => visit.imageCount > 0) ?? visits[0];
   return (
-    <Card icon="radar" title={t('participants.visits')} style={tw`gap-3`}>
+    <Card
+      icon="radar"
+      title={t('participants.visits')}
+      style={tw`gap-3`}
+      right={
+        <Pill label={t('participants.imageCount', { count: imageCount })} />
+      }
+    >
       {visits.map(visit => (
         <Fragment key={visit.id}>
           <VisitRow visit={visit} onPress={() => onOpen(visit)} />
@@ -57,11 +71,10 @@ export function VisitList({ person, onOpen, onImages, children }) {
         </Fragment>
       ))}
       {pictured ? (
-        <ListRow
+        <Button
+          kind="secondary"
           icon="image-multiple-outline"
-          aria-label={t('participants.images')}
           label={t('participants.images')}
-          detail={t('participants.imageCount', { count: imageCount })}
           onPress={() => onImages(pictured)}
         />
       ) : (

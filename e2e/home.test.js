@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import {
+  fillRegistration,
+  goHome,
+  onDetail,
+  PERSON,
+  phoneAtHome,
+  register,
+  textField,
+} from './support/capture.js';
+import { startWorld } from './support/world.js';
+
+const world = await startWorld();
+after(world.close);
+
+test('check 3: offline registration', async () => {
+  const phone = await phoneAtHome(world);
+  await phone.goOffline();
+  await phone.see('common.offline');
+  await phone.see('home.pending', { count: 0 });
+
+  await phone.tap('home.newParticipant');
+  await fillRegistration(phone);
+  await phone.checkAccessibility();
+  // Three taps before the screen can answer the first.
+  await phone
+    .button('common.save')
+    .evaluate(save => [1, 2, 3].forEach(() => save.click()));
+  await onDetail(phone);
+  await phone.see('fields.syncState.pending');
+
+  await goHome(phone);
+  await phone.see('home.pending', { count: 1 });
+  await phone.see('home.step.baseline');
+  await phone.checkAccessibility();
+});
+
+test('text as people type it is found again, and a known national ID offers its record', async () => {
+  const phone = await phoneAtHome(world);
+  await register(phone, {
+    programId: '๙๐๐๐๑',
+    nationalId: '1-1017-00230-70-8',
+    firstName: ' บุญ\u200bมี ',
+    phone: '+66 81 234 5678',
+  });
+  await phone.page.getByText(PERSON.phone).waitFor();
+  for (const search of ['0000090001', '๐๗๐๘', 'ทดสอบ บุญมี']) {
+    await goHome(phone);
+    await phone.field('home.search').fill('nobody');
+    await phone.see('home.empty.search');
+    await phone.field('home.search').fill(search);
+    await phone.page.getByRole('button', { name: 'บุญมี ทดสอบ' }).waitFor();
+  }
+
+  await goHome(phone);
+  await phone.tap('home.newParticipant');
+  await phone.tap('participants.usePlace', {
+    place: 'บ้านทดลอง, น้ำพอง, ขอนแก่น',
+  });
+  assert.equal(await textField(phone, 'province').inputValue(), 'ขอนแก่น');
+  await phone.tap('common.back');
+  await phone.tap('forms.stay');
+
+  await fillRegistration(phone, {
+    programId: '90002',
+    nationalId: '1101700230709',
+  });
+  await phone.tap('common.save');
+  await phone.tap('participants.lookAgain');
+  await textField(phone, 'nationalId').fill(PERSON.nationalId);
+  await phone.tap('common.save');
+  await phone.tap('participants.openRecord');
+  await phone.page.getByText(/^90001 · Age/).waitFor();
+});
