@@ -1,9 +1,11 @@
 import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { notFound, replyWithError } from './http/errors.js';
 import { installGate } from './http/gate.js';
 import { validatorCompiler } from './http/validation.js';
+import portal from './portal/index.js';
 import authRoutes from './routes/auth.js';
 import healthRoutes from './routes/health.js';
 import imageRoutes from './routes/images.js';
@@ -13,6 +15,22 @@ import { pinSecretKey } from './secretKey.js';
 
 const SMALL_BODY_BYTES = 16 * 1024;
 const SLOWEST_REQUEST_MS = 15 * 60 * 1000;
+
+// No page runs any script, or loads anything from another address.
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      styleSrc: ["'self'"],
+      fontSrc: ["'self'"],
+      imgSrc: ["'self'", 'data:'],
+      formAction: ["'self'"],
+      baseUri: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+};
 
 // The route's pattern, never the address: a query or a link can hold a name or a token.
 const logRequest = request => ({
@@ -29,6 +47,8 @@ export async function buildServer({
   now = () => new Date(),
   logStream,
   firstCheck,
+  // The ID of the demo's administrator, who needs no TOTP code. No setting leads here.
+  codeWaivedFor,
   fastifyOptions,
 }) {
   await pinSecretKey(database, secretKey);
@@ -59,7 +79,8 @@ export async function buildServer({
     throw notFound();
   });
 
-  await app.register(helmet);
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(cookie);
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
@@ -75,5 +96,9 @@ export async function buildServer({
   app.register(syncRoutes);
   app.register(imageRoutes);
   app.register(openapiRoutes);
+  app.register(portal, { prefix: '/portal', codeWaivedFor });
+  app.get('/', { config: { access: 'visit' } }, (request, reply) =>
+    reply.redirect('/portal'),
+  );
   return app;
 }

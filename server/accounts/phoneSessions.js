@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../protocol/dates.js';
 import { LIMITS } from '../../protocol/limits.js';
 import { hashToken, newToken } from './tokens.js';
+import { reportUnsent } from './unsentWork.js';
 
 export async function startPhoneSession(
   tx,
@@ -51,15 +52,28 @@ export const userOfToken = (tx, token, now) =>
       'siteId',
       'approvalStatus',
       'session.id as sessionId',
+      'deviceId',
+      'deviceName',
       'expiresAt as sessionExpiresAt',
     ])
     .executeTakeFirst();
 
-export const noteUnsent = (tx, sessionId, unsent) =>
-  tx
+export async function noteUnsent(tx, user, unsent, now) {
+  await tx
     .updateTable('phoneSessions')
     .set({ unsent })
-    .where('id', '=', sessionId)
+    .where('id', '=', user.sessionId)
+    .execute();
+  await reportUnsent(tx, user, unsent, now);
+}
+
+export const phonesOf = (tx, userId, now) =>
+  tx
+    .selectFrom('phoneSessions')
+    .select(['id', 'deviceName', 'signedInAt', 'lastContactAt', 'unsent'])
+    .where('userId', '=', userId)
+    .where('expiresAt', '>', now)
+    .orderBy('lastContactAt', 'desc')
     .execute();
 
 export const endPhoneSession = (tx, sessionId) =>

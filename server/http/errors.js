@@ -15,6 +15,15 @@ export const forbidden = () =>
   new Refusal(403, 'forbidden', 'This account may not do that.');
 export const notFound = () =>
   new Refusal(404, 'not_found', 'There is nothing at this address.');
+export const tooManyTries = retryAfter =>
+  Object.assign(
+    new Refusal(
+      429,
+      'too_many_tries',
+      `Too many tries. Wait ${retryAfter} seconds.`,
+    ),
+    { retryAfter },
+  );
 
 const FRAMEWORK_CODES = {
   404: 'not_found',
@@ -51,7 +60,13 @@ export function refusalFor(error, log) {
       );
 }
 
+export function setRefusalStatus(reply, { statusCode, retryAfter }) {
+  if (retryAfter) reply.header('retry-after', retryAfter);
+  return reply.code(statusCode);
+}
+
 export function replyWithError(error, request, reply) {
-  const { statusCode, code, message, fields } = refusalFor(error, request.log);
-  return reply.code(statusCode).send({ code, message, fields });
+  const refusal = refusalFor(error, request.log);
+  const { code, message, fields } = refusal;
+  return setRefusalStatus(reply, refusal).send({ code, message, fields });
 }

@@ -88,6 +88,9 @@ const withBody = (url, payload) => caller =>
   caller.send('POST', url, { payload });
 
 const EXPECTATIONS = {
+  'GET /': {
+    statuses: Object.fromEntries(Object.keys(CALLERS).map(name => [name, 302])),
+  },
   'GET /health': { statuses: everyone },
   'HEAD /health': { statuses: everyone },
   'GET /openapi.json': { statuses: everyone },
@@ -119,7 +122,12 @@ const EXPECTATIONS = {
   },
 };
 
-for (const { method, url } of server.app.routeTable) {
+// The portal's routes have the same test in portal/routeAccess.test.js.
+const apiRoutes = server.app.routeTable.filter(
+  ({ url }) => !url.startsWith('/portal'),
+);
+
+for (const { method, url } of apiRoutes) {
   test(`${method} ${url} answers each kind of caller as the access table says`, async () => {
     const expected = EXPECTATIONS[`${method} ${url}`];
     assert.ok(expected, 'a new route needs an expectation here');

@@ -1,8 +1,8 @@
 -- `details` is for administrators. `clinical` holds record values and the reason for a
 -- reopening; neither role that serves requests can read it.
 create table audit_trail (
-  id bigint generated always as identity primary key,
-  at timestamptz not null default now(),
+  id bigint generated always as identity,
+  at timestamptz(3) not null default now(),
   action text not null,
   actor_id text,
   author_id text,
@@ -10,8 +10,18 @@ create table audit_trail (
   site_id text,
   record_id uuid,
   details json,
-  clinical json
+  clinical json,
+  primary key (at, id)
 );
+
+-- The lists run in the key's order, so each index serves a date range and paging too.
+-- A new record pays for the key and the first three only.
+create index on audit_trail (site_id, at, id);
+create index on audit_trail (actor_id, at, id);
+create index on audit_trail (record_id) where record_id is not null;
+create index on audit_trail (author_id, at, id) where author_id <> actor_id;
+create index on audit_trail (subject_id, at, id) where subject_id is not null;
+create index on audit_trail (action, at, id) where action <> 'record_created';
 
 create function refuse_audit_change() returns trigger language plpgsql as $$
 begin

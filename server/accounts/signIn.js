@@ -1,0 +1,52 @@
+import { audit } from '../audit.js';
+import { Refusal } from '../http/errors.js';
+import { isPasswordOf } from './passwords.js';
+import { spendPasswordTry } from './throttle.js';
+
+export const wrongCredentials = () =>
+  new Refusal(
+    401,
+    'invalid_credentials',
+    'The e-mail address or the password is wrong.',
+  );
+
+export const userByEmail = (tx, email) =>
+  tx.selectFrom('users').selectAll().where('email', '=', email);
+
+/**
+ * The one way that a password is checked: throttled, and in the trail when it is refused.
+ * After a right password `admit(tx, user, isKnownSource)` answers the result, or a Refusal.
+ */
+export async function withPassword(app, attempt, admit) {
+  const { asAccounts } = app.database;
+  const { forgive, isKnownSource } = await spendPasswordTry(app, attempt);
+  const found = await asAccounts(tx =>
+    userByEmail(tx, attempt.email).executeTakeFirst(),
+  );
+  const isRight = await isPasswordOf(found, attempt.password);
+
+  const answer = await asAccounts(async tx => {
+    // Read again under a lock: access may have changed while the password was checked.
+    const user = await userByEmail(tx, attempt.email)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    const result =
+      isRight && user.passwordHash === found.passwordHash
+        ? await admit(tx, user, isKnownSource)
+        : wrongCredentials();
+    const isRefused = result instanceof Refusal;
+    if (isRefused) {
+      await audit(tx, {
+        action: 'sign_in_refused',
+        actorId: user?.id,
+        siteId: user?.siteId,
+        details: { reason: result.trailReason ?? result.code },
+      });
+    }
+    // Someone who waits for approval and keeps trying is not guessing.
+    if (!isRefused || result.code === 'not_approved') await forgive(tx);
+    return result;
+  });
+  if (answer instanceof Refusal) throw answer;
+  return answer;
+}

@@ -1,0 +1,142 @@
+import multipart from '@fastify/multipart';
+import { hasProblems } from '../../../protocol/problems.js';
+import {
+  applicationsOf,
+  applyAgain,
+  applyAsNewcomer,
+  mayApplyAgain,
+  PROFESSIONS,
+} from '../../accounts/applications.js';
+import { hashPassword } from '../../accounts/passwords.js';
+import { startPortalSession } from '../../accounts/portalSessions.js';
+import { spendFromAddress } from '../../accounts/throttle.js';
+import { forbidden } from '../../http/errors.js';
+import { writeCookie } from '../cookies.js';
+import {
+  applyAgainForm,
+  applyForm,
+  newPasswordProblems,
+  readForm,
+  searchQuery,
+} from '../forms.js';
+import { needs } from '../needs.js';
+import { personWith, waitingPeople } from '../queries/people.js';
+import { siteChoices, siteProblems } from '../queries/sites.js';
+import {
+  MULTIPART_SETTINGS,
+  receiveApplication,
+} from '../receiveApplication.js';
+
+export default async function applicationRoutes(app) {
+  const { asAccounts } = app.database;
+  await app.register(multipart, MULTIPART_SETTINGS);
+
+  const showForm = async (reply, data) =>
+    reply.page('apply', {
+      professions: PROFESSIONS,
+      sites: await asAccounts(siteChoices),
+      ...data,
+    });
+
+  /** Answers what `store` answers, or {mistake} with what was typed. */
+  async function receive(request, reply, { schema, otherProblems, store }) {
+    await spendFromAddress(app, 'form', request.ip);
+    return receiveApplication(
+      request,
+      reply,
+      async ({ values, documents, documentProblem }) => {
+        const { value: form, problems: typed } = readForm(schema, values);
+        const problems = {
+          ...typed,
+          ...otherProblems?.(values),
+          ...(await asAccounts(tx => siteProblems(tx, form))),
+          ...(documentProblem && { documents: documentProblem.code }),
+        };
+        if (hasProblems(problems)) {
+          return {
+            mistake: { values, problems, fileName: documentProblem?.name },
+          };
+        }
+        await spendFromAddress(app, 'application', request.ip);
+        return store({ ...form, documents }, values);
+      },
+    );
+  }
+
+  app.get('/apply', needs('visit'), (request, reply) => showForm(reply));
+
+  // An address that has an account gets the same work and the same reply as a new one.
+  app.post('/apply', needs('visit'), async (request, reply) => {
+    const { mistake } = await receive(request, reply, {
+      schema: applyForm,
+      otherProblems: values => newPasswordProblems(values, values.email),
+      async store(form, { password }) {
+        const passwordHash = await hashPassword(password);
+        return {
+          kept: await asAccounts(tx =>
+            applyAsNewcomer(tx, form, passwordHash, app.now()),
+          ),
+        };
+      },
+    });
+    return mistake
+      ? showForm(reply.code(400), mistake)
+      : reply.finish('/portal/applied');
+  });
+
+  app.get('/applied', needs('visit'), (request, reply) =>
+    reply.page('applied'),
+  );
+
+  app.get('/application', needs('seeOwnApplication'), async ({ user }, reply) =>
+    reply.page(
+      'application',
+      await asAccounts(async tx => ({
+        person: await personWith(tx, 'id', user.id),
+        applications: await applicationsOf(tx, user.id),
+        canApplyAgain: mayApplyAgain(user),
+      })),
+    ),
+  );
+
+  const afterRejection = {
+    ...needs('seeOwnApplication'),
+    async preHandler({ user }) {
+      if (!mayApplyAgain(user)) throw forbidden();
+    },
+  };
+
+  app.get('/application/again', afterRejection, async ({ user }, reply) => {
+    const [latest] = await asAccounts(tx => applicationsOf(tx, user.id));
+    return showForm(reply, { values: latest ?? user });
+  });
+
+  app.post('/application/again', afterRejection, async (request, reply) => {
+    const { user } = request;
+    const { mistake, token } = await receive(request, reply, {
+      schema: applyAgainForm,
+      store: form =>
+        asAccounts(async tx => {
+          if (!(await applyAgain(tx, user.id, form, app.now())))
+            throw forbidden();
+          // The change of status ended this session.
+          return {
+            kept: true,
+            token: await startPortalSession(tx, user, app.now()),
+          };
+        }),
+    });
+    if (mistake) return showForm(reply.code(400), mistake);
+    return writeCookie(reply, 'session', token).finish(
+      '/portal/application',
+      'applied',
+    );
+  });
+
+  app.get(
+    '/applications',
+    { ...needs('administer'), schema: { querystring: searchQuery } },
+    async ({ query }, reply) =>
+      reply.page('queue', await asAccounts(tx => waitingPeople(tx, query))),
+  );
+}

@@ -1,0 +1,137 @@
+import { SITE_ROLES } from '../../../protocol/access.js';
+import { hasProblems } from '../../../protocol/problems.js';
+import { applicationsOf } from '../../accounts/applications.js';
+import { decide, lockManagedPerson } from '../../accounts/decisions.js';
+import { issueLink, LINK_HOURS } from '../../accounts/passwordLinks.js';
+import { phonesOf } from '../../accounts/phoneSessions.js';
+import { unsentAt, unsentWorkOf } from '../../accounts/unsentWork.js';
+import { audit } from '../../audit.js';
+import { notFound } from '../../http/errors.js';
+import { DECISION_FORMS, keyIn, readForm, uuidIn } from '../forms.js';
+import { needs } from '../needs.js';
+import { addressOf } from '../pages.js';
+import { personWith } from '../queries/people.js';
+import { siteChoices, siteProblems } from '../queries/sites.js';
+import { readTrail } from '../queries/trail.js';
+
+const pathOf = id => `/portal/people/${id}`;
+
+const entryAbout = (person, action, administrator, details) => ({
+  action,
+  actorId: administrator.id,
+  subjectId: person.id,
+  siteId: person.siteId,
+  details,
+});
+
+async function loadPerson(tx, id, now) {
+  const person = await personWith(tx, 'id', id);
+  if (!person) throw notFound();
+  const reports = await unsentWorkOf(tx, id);
+  return {
+    person,
+    reports,
+    unsent: unsentAt(reports, person.siteId),
+    applications: await applicationsOf(tx, id),
+    phones: await phonesOf(tx, id, now),
+    history: await readTrail(tx, { subjectId: id }),
+    sites: await siteChoices(tx),
+  };
+}
+
+export default async function personRoutes(app) {
+  const { asAccounts } = app.database;
+  const administer = needs('administer');
+
+  async function show(reply, id, { typed, ...data } = {}) {
+    const loaded = await asAccounts(tx => loadPerson(tx, id, app.now()));
+    const { person, applications } = loaded;
+    const asked =
+      person.approvalStatus === 'pending' && applications[0]?.siteId;
+    return reply.page('person', {
+      ...loaded,
+      roles: SITE_ROLES,
+      here: pathOf(id),
+      values: {
+        siteId: asked || (person.siteId ?? applications[0]?.siteId),
+        role: person.role,
+        revision: person.revision,
+        ...typed,
+      },
+      ...data,
+    });
+  }
+
+  app.get('/people/:id', administer, ({ params }, reply) =>
+    show(reply, keyIn(params.id)),
+  );
+
+  for (const [name, schema] of Object.entries(DECISION_FORMS)) {
+    app.post(
+      `/people/:id/${name}`,
+      administer,
+      async ({ params, body, user }, reply) => {
+        const id = keyIn(params.id);
+        const { value: form, problems: mistyped } = readForm(schema, body);
+        const problems =
+          mistyped ?? (await asAccounts(tx => siteProblems(tx, form)));
+        // The form keeps its old revision, so a decision made meanwhile is still noticed.
+        if (hasProblems(problems))
+          return show(reply.code(400), id, { typed: body, problems });
+
+        const outcome = await asAccounts(tx =>
+          decide(tx, user, id, name, form),
+        );
+        if (outcome === 'stale') {
+          return show(reply.code(409), id, {
+            typed: { reason: form.reason },
+            alert: ['person.stale'],
+          });
+        }
+        if (outcome === 'unsent') {
+          return show(reply.code(409), id, {
+            typed: body,
+            problems: { unsentSeen: 'unsent_unseen' },
+          });
+        }
+        return reply.finish(pathOf(id), outcome === 'decided' ? name : outcome);
+      },
+    );
+  }
+
+  app.post(
+    '/people/:id/reset-link',
+    administer,
+    async ({ params, user }, reply) => {
+      const id = keyIn(params.id);
+      const path = await asAccounts(async tx => {
+        const person = await lockManagedPerson(tx, id);
+        await audit(tx, entryAbout(person, 'reset_link_issued', user));
+        return issueLink(tx, id, app.now());
+      });
+      return show(reply, id, {
+        link: { address: addressOf(app, path), hours: LINK_HOURS },
+      });
+    },
+  );
+
+  app.post(
+    '/people/:id/phones/:phoneId/end',
+    administer,
+    async ({ params, user }, reply) => {
+      const id = keyIn(params.id);
+      await asAccounts(async tx => {
+        const person = await lockManagedPerson(tx, id);
+        const phone = await tx
+          .deleteFrom('phoneSessions')
+          .where('userId', '=', id)
+          .where('id', '=', uuidIn(params.phoneId))
+          .returning('deviceName')
+          .executeTakeFirst();
+        if (phone)
+          await audit(tx, entryAbout(person, 'phone_ended', user, phone));
+      });
+      return reply.finish(pathOf(id), 'phone_ended');
+    },
+  );
+}
