@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { register } from './support/capture.js';
+import { startWorld } from './support/world.js';
+
+let world;
+before(async () => (world = await startWorld()));
+after(() => world.close());
+
+test('check 1: pending account', async () => {
+  const phone = await world.newPhone();
+  const requests = [];
+  phone.page.on('request', request => requests.push(request.url()));
+  await phone.submitPassword('pending');
+  await phone.page.getByText('Account pending approval').waitFor();
+  await phone.checkAccessibility();
+  assert.ok(await phone.field('auth.email').isVisible());
+  assert.deepEqual(
+    requests.filter(url => url.includes('/sync/')),
+    [],
+  );
+});
+
+test('a wrong password and no network each say so', async () => {
+  const phone = await world.newPhone({ language: 'th', dark: true });
+  await phone.submitPassword('officer', 'not the password');
+  await phone.see('auth.wrongPassword');
+  await phone.checkAccessibility();
+  await phone.goOffline();
+  await phone.submitPassword('officer');
+  await phone.see('auth.unreachable');
+});
+
+test('a user of another site is told of unsent work, and may leave it be', async () => {
+  const phone = await world.newPhone();
+  await phone.signIn();
+  await phone.tap('common.back');
+  await register(phone, { programId: '90001' });
+  await phone.restart();
+  await phone.tap('auth.forgotPin');
+  await phone.submitPassword('officerB');
+  await phone.see('auth.takeoverCount', { count: 1 });
+  await phone.checkAccessibility();
+  await phone.tap('auth.keepWork');
+  await phone.unlock();
+  await phone.page.getByText('90001').first().waitFor();
+});
