@@ -1,1 +1,4 @@
-export default { th: {}, en: {} };
+import en from './sync/en.js';
+import th from './sync/th.js';
+
+export default { th, en };

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Pill } from '../../components/index.js';
+import { useLiveQuery } from '../../hooks/index.js';
+import { tw } from '../../theme/index.js';
+import { RecordRow } from './RecordRow.jsx';
+import { SamePeople } from './SamePeople.jsx';
+import { disputesSuspicion } from './suspicion.js';
+import { causeKey } from './wording.js';
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 50;
+
+function alarmKey(problem) {
+  if (problem.differentPeople) return 'sync.differentPeople.title';
+  return disputesSuspicion(problem) ? 'sync.suspicion.title' : null;
+}
+
+/** Conflicts, refusals and failed images. */
+export function ProblemsCard({ total }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const { data: problems = [] } = useLiveQuery(
+    phone => phone.problems.list(limit),
+    [limit],
+  );
+  if (total === 0) return null;
+
+  return (
+    <Card
+      testID="problems"
+      title={t('sync.problems')}
+      right={<Pill tone="warning" label={String(total)} />}
+      style={tw`gap-2`}
+    >
+      <SamePeople />
+      {problems.map(problem => (
+        <RecordRow
+          key={problem.id}
+          person={problem.person}
+          type={problem.type}
+          tone={alarmKey(problem) ? 'danger' : 'warning'}
+          note={t(alarmKey(problem) ?? causeKey(problem))}
+          onPress={() => navigation.navigate('Conflict', { id: problem.id })}
+        />
+      ))}
+      {total > limit && (
+        <Button
+          kind="plain"
+          label={t('sync.showMore')}
+          onPress={() => setLimit(limit + MORE_ROWS)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+// Steps on the Sync screen.
+
+export const outcomeOf = phone => phone.page.getByTestId('sync-outcome');
+
+/** From Home. */
+export async function openSync(phone) {
+  await phone.tap('home.menu');
+  await phone.page.getByRole('dialog').getByText(phone.t('sync.title')).click();
+  await phone.button('sync.download').waitFor();
+}
+
+async function sync(phone, button, direction, result) {
+  const [earlier] = await outcomeOf(phone).elementHandles();
+  await phone.tap(button);
+  await earlier?.waitForElementState('hidden');
+  const said = await outcomeOf(phone).innerText();
+  if (!said.includes(phone.t(`sync.result.${direction}.${result}`))) {
+    throw new Error(`The sync did not end as ${result}: ${said}`);
+  }
+  return said;
+}
+
+/** Each waits for the end, checks that it is 'ok', 'partial' or 'failed', and answers what was said. */
+export const download = (phone, result = 'ok') =>
+  sync(phone, 'sync.download', 'down', result);
+export const upload = (phone, result = 'ok') =>
+  sync(phone, 'sync.upload', 'up', result);
+
+export const leaveSync = phone => phone.tap('sync.goHome');
+
+/** A new phone, signed in and downloaded, on Home. */
+export async function readyPhone(world, who = 'officer', settings) {
+  const phone = await world.newPhone(settings);
+  await phone.signIn(who);
+  await download(phone);
+  await leaveSync(phone);
+  return phone;
+}
+
+/** From Home and back to it. `step` is `download` or `upload`. */
+export async function syncFromHome(phone, step, result) {
+  await openSync(phone);
+  await step(phone, result);
+  await leaveSync(phone);
+}
