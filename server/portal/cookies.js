@@ -19,6 +19,9 @@ export function writeCookie(reply, purpose, value, overrides) {
 
 export const sessionTokenOf = request => readCookie(request, 'session');
 
+/** What a CSRF token is tied to. The library accepts no empty text. */
+export const csrfOwnerOf = request => sessionTokenOf(request) || 'nobody';
+
 export function userOfCookie(request) {
   const token = sessionTokenOf(request);
   const { database, now } = request.server;

@@ -2,7 +2,7 @@ import csrfProtection from '@fastify/csrf-protection';
 import formBody from '@fastify/formbody';
 import { notFound } from '../http/errors.js';
 import { deriveKey } from '../secretKey.js';
-import { cookieSettings, sessionTokenOf, userOfCookie } from './cookies.js';
+import { cookieSettings, csrfOwnerOf, userOfCookie } from './cookies.js';
 import { installPages, showError } from './pages.js';
 import applicationRoutes from './routes/applications.js';
 import assetRoutes from './routes/assets.js';
@@ -31,7 +31,7 @@ export default async function portal(app, { codeWaivedFor }) {
     cookieOpts: options,
     // A form with files has its token in the address, so it is checked before they are read.
     getToken: request => request.body?._csrf ?? request.query._csrf,
-    getUserInfo: sessionTokenOf,
+    getUserInfo: csrfOwnerOf,
     csrfOpts: { hmacKey: deriveKey(app.secretKey, 'csrf') },
   });
   app.addHook('preValidation', (request, reply, next) =>

@@ -5,7 +5,7 @@ import { may } from '../../protocol/access.js';
 import { formatInstant } from '../../protocol/dates.js';
 import { LIMITS } from '../../protocol/limits.js';
 import { refusalFor, setRefusalStatus } from '../http/errors.js';
-import { readCookie, sessionTokenOf, writeCookie } from './cookies.js';
+import { csrfOwnerOf, readCookie, sessionTokenOf, writeCookie } from './cookies.js';
 import { PORTAL_LIMITS } from './forms.js';
 import { LANGUAGES, wordsIn } from './texts/index.js';
 
@@ -45,7 +45,7 @@ function page(name, data) {
     limits: { ...LIMITS, ...PORTAL_LIMITS },
     user: request.user,
     may: action => may(request.user, action),
-    csrf: this.generateCsrf({ userInfo: sessionTokenOf(request) }),
+    csrf: this.generateCsrf({ userInfo: csrfOwnerOf(request) }),
     when: instant => formatInstant(instant, language),
     queryWith: changes => queryWith(request.query, changes),
     done: request.query.done,
