@@ -53,3 +53,14 @@ test('check 6: QR without camera access', async () => {
   await phone.tap('scan.find');
   await phone.see('scan.unknownTitle', { id: '99998' });
 });
+
+test('a scanner that fails gives way to manual entry', async () => {
+  const phone = await phoneAtHome(world);
+  await phone.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('In use', 'NotReadableError'));
+  });
+  await phone.tap('home.scan');
+  await phone.see('scan.camera.failed');
+  assert.ok(await textField(phone, 'programId').isEditable());
+});

@@ -7,7 +7,7 @@ const MANY = 4;
 
 export function MassQuestions() {
   const { t } = useTranslation();
-  const { record, texts } = useContext(Filling);
+  const { record, texts, choose } = useContext(Filling);
   const isTyped = record.massCount >= MANY || 'massCount' in texts;
   const hasMass =
     record.massCount > 0 ||
@@ -25,6 +25,9 @@ export function MassQuestions() {
       <ChoiceQuestion
         field="massCount"
         options={counts}
+        onChange={massCount =>
+          (isTyped && massCount === MANY) || choose({ massCount })
+        }
         {...(isTyped && { value: MANY, error: undefined })}
       />
       {isTyped && (
