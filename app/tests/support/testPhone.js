@@ -38,6 +38,22 @@ export const loseReply = async (config, send) => {
   return lineDown(config);
 };
 
+export const wifiPage = async config => ({
+  status: 200,
+  data: '<html>',
+  headers: {},
+  config,
+});
+
+/** An error page that is not ours, as a proxy gives. */
+export const failWith = status => config =>
+  Promise.reject(
+    new axios.AxiosError('Failed', 'ERR_BAD_RESPONSE', config, null, {
+      status,
+      data: '<html>',
+    }),
+  );
+
 const overHttp = axios.getAdapter('http');
 
 /**
