@@ -5,7 +5,12 @@ import { may } from '../../protocol/access.js';
 import { formatInstant } from '../../protocol/dates.js';
 import { LIMITS } from '../../protocol/limits.js';
 import { refusalFor, setRefusalStatus } from '../http/errors.js';
-import { csrfOwnerOf, readCookie, sessionTokenOf, writeCookie } from './cookies.js';
+import {
+  csrfOwnerOf,
+  readCookie,
+  sessionTokenOf,
+  writeCookie,
+} from './cookies.js';
 import { PORTAL_LIMITS } from './forms.js';
 import { LANGUAGES, wordsIn } from './texts/index.js';
 
