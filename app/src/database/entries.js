@@ -39,7 +39,8 @@ export async function findEntry(db, type, id) {
   const [entry] = await selectEntries(
     db,
     type,
-    'id = COALESCE((SELECT into_id FROM merged WHERE merged.id = ?1), ?1)',
+    `id = COALESCE((SELECT id FROM ${TABLES[type].name} WHERE id = ?1),
+       (SELECT into_id FROM merged WHERE id = ?1))`,
     [id],
   );
   return entry;

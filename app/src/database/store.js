@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { ENTITY_TYPES } from '../../../protocol/entities.js';
-import { entriesById, findEntry } from './entries.js';
+import { clean, entriesById, findEntry } from './entries.js';
 import { RecordError } from './RecordError.js';
 import { deletions, FACTS, OUTBOX, TABLES, upserts } from './tables.js';
 
@@ -42,7 +42,12 @@ function beginWork(db) {
       written.set(entry.data.id, entry);
       return entry;
     },
+    /** Drops our copy. One that a download skipped takes its place. */
     remove(entry) {
+      if (entry.unsent?.serverCopy) {
+        this.put(clean(entry.type, entry.unsent.serverCopy));
+        return;
+      }
       written.delete(entry.data.id);
       removed.set(entry.data.id, entry);
     },

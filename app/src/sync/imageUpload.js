@@ -67,7 +67,8 @@ async function sendWithRetries(
 function afterArrival(entry, image, secrets) {
   const { data, unsent } = entry;
   const arrived = { ...entry, data: { ...data, remoteKey: image.remoteKey } };
-  const hasOwnSay = unsent.editedSinceSent || unsent.recovered;
+  // An image with a key was on the server before a restore, and may have been edited since.
+  const hasOwnSay = unsent.editedSinceSent || data.remoteKey;
   if (!hasOwnSay || saysTheSame('image', unsent.sent, image, secrets)) {
     return delivered(arrived, image);
   }

@@ -17,7 +17,15 @@ export async function receive(store, tx, type, records) {
     skipped.map(record => record.id),
   );
   for (const serverCopy of skipped) {
-    tx.put(withUnsent(tx.peek(serverCopy.id), { serverCopy }));
+    const entry = tx.peek(serverCopy.id);
+    // Once the server holds this very record, it can no longer be merged into a twin.
+    const { problem } = entry.unsent;
+    tx.put(
+      withUnsent(entry, {
+        serverCopy,
+        problem: problem?.twinId ? null : problem,
+      }),
+    );
   }
   tx.run(
     ...upserts(

@@ -72,7 +72,8 @@ function findTwins(store, type) {
   return store.db.query(
     `SELECT outbox.id, COALESCE(json_extract(unsent, '$.problem.twinId'), (
        SELECT other.id FROM ${name} AS other WHERE other.${column} = mine.${column}
-         AND other.commit_name IS NOT NULL AND mine.commit_name IS NULL)) AS twinId
+         AND other.commit_name IS NOT NULL AND mine.commit_name IS NULL
+         AND json_extract(unsent, '$.serverCopy') IS NULL)) AS twinId
      FROM outbox CROSS JOIN ${name} AS mine USING (id)
      WHERE type = ? AND (reason = ? OR EXISTS (
        SELECT 1 FROM ${name} AS other WHERE other.${column} = mine.${column} AND other.id <> mine.id))`,
