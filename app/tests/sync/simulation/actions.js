@@ -56,8 +56,11 @@ async function make(campaign, phone, type, parent, write) {
 }
 
 async function complete(campaign, phone, type, form) {
+  const { canFillIn } = await phone.forms.get(type, form.id);
   await phone.forms.complete(type, form);
-  campaign.completed.set(form.id, type);
+  if (canFillIn) {
+    campaign.completed.set(form.id, type);
+  }
 }
 
 async function correct(campaign, phone, { type, id }) {
