@@ -6,6 +6,11 @@ import BaselineFormScreen from '../features/forms/BaselineFormScreen.jsx';
 import UltrasoundFormScreen from '../features/forms/UltrasoundFormScreen.jsx';
 import SyncScreen from '../features/sync/SyncScreen.jsx';
 import ConflictScreen from '../features/sync/ConflictScreen.jsx';
+import {
+  RejectedCopiesScreen,
+  RejectedCopyScreen,
+} from '../features/sync/RejectedCopiesScreen.jsx';
+import ImageAddScreen from '../features/images/ImageAddScreen.jsx';
 import ImagesScreen from '../features/images/ImagesScreen.jsx';
 import ImageEditScreen from '../features/images/ImageEditScreen.jsx';
 import DonateScreen from '../features/donate/DonateScreen.jsx';
@@ -35,6 +40,13 @@ export const ROUTES = {
   },
   Sync: { screen: SyncScreen, title: 'sync.title' },
   Conflict: { screen: ConflictScreen, title: 'sync.titleConflict' },
+  RejectedCopies: { screen: RejectedCopiesScreen, title: 'sync.titleRejected' },
+  RejectedCopy: { screen: RejectedCopyScreen, title: 'sync.titleRejected' },
+  ImageAdd: {
+    screen: ImageAddScreen,
+    title: 'images.titleAdd',
+    options: { gestureEnabled: false },
+  },
   Images: { screen: ImagesScreen, title: 'images.title' },
   ImageEdit: { screen: ImageEditScreen, title: 'images.titleEdit' },
   Donate: { screen: DonateScreen, title: 'donate.title' },

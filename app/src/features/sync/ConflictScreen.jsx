@@ -1,3 +1,89 @@
-export default function ConflictScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Loading,
+  Screen,
+} from '../../components/index.js';
+import { useLiveQuery } from '../../hooks/index.js';
+import { runSync } from '../../store/syncSlice.js';
+import { ProblemView } from './ProblemView.jsx';
+
+/** The problem that was opened, and after it the next one that was not skipped. */
+async function currentProblem({ problems, sync }, id, skipped) {
+  const isDue = problem => problem && !skipped.includes(problem.id);
+  const opened = await problems.get(id);
+  const problem = isDue(opened)
+    ? opened
+    : (await problems.list(skipped.length + 1)).find(isDue);
+  const { conflicts, refusals, failed } = await sync.status();
+  return { problem, left: conflicts + refusals + failed };
+}
+
+export default function ConflictScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { id } = route.params;
+  const [skipped, setSkipped] = useState([]);
+  const { data, error } = useLiveQuery(
+    phone => currentProblem(phone, id, skipped),
+    [id, skipped],
+  );
+
+  function upload() {
+    dispatch(runSync('up'));
+    navigation.goBack();
+  }
+
+  if (!data) {
+    return (
+      <Screen>
+        {error ? (
+          <Banner tone="danger" text={t('common.failed')} />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  const { problem, left } = data;
+  if (!problem) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="check-all"
+          tone="success"
+          title={t('sync.noProblem')}
+          text={t('sync.uploadNext')}
+        >
+          <Button
+            icon="cloud-upload-outline"
+            label={t('sync.upload')}
+            onPress={upload}
+          />
+          <Button
+            kind="plain"
+            label={t('sync.backToSync')}
+            onPress={navigation.goBack}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <ProblemView
+      key={problem.id}
+      problem={problem}
+      left={left}
+      onUpload={upload}
+      onSkip={
+        left > skipped.length + 1
+          ? () => setSkipped([...skipped, problem.id])
+          : null
+      }
+    />
+  );
 }

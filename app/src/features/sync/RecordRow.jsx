@@ -5,7 +5,7 @@ import { fullName } from '../../utils/describeRecord.js';
 const ICONS = {
   participant: 'account',
   baselineForm: 'clipboard-text-outline',
-  visit: 'heart-pulse',
+  visit: 'radar',
   image: 'image-outline',
 };
 

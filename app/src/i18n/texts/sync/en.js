@@ -92,7 +92,6 @@ export default {
   local: 'This phone',
   server: 'Server',
   differs: 'Differs',
-  differences: 'What differs',
   same: 'The same in both',
   ourCopy: 'On this phone',
   otherNumber: 'Another number',
@@ -146,7 +145,6 @@ export default {
     wait_for_supervisor:
       'To keep your change, have a supervisor sign in on this phone and reopen the form. It stays here until then.',
   },
-  settled: 'Choice saved',
   unsettled: {
     already_settled: 'That was already settled. Please look again.',
     changed_meanwhile: 'The server’s copy has just changed. Please look again.',
@@ -155,8 +153,11 @@ export default {
   },
   reopenReason: 'Reason (optional)',
   reopen: 'Reopen',
-  dropQuestion: 'Discard this from the phone?',
-  dropText: `It will not be sent. Its text can be read for ${DAYS} days.`,
+  drop: {
+    question: 'Discard this from the phone?',
+    consequence: `It will not be sent. Its text can be read for ${DAYS} days.`,
+    confirm: 'Discard',
+  },
   differentPeople: {
     title: 'The national IDs differ',
     text: 'Two people were probably given the same participant ID. Check the paper forms, and give this phone’s person a new ID.',
