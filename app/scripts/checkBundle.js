@@ -23,6 +23,8 @@ const HARMLESS = {
 const MUST_NOT_SHIP =
   /^(tests|web|scripts|\.\.\/(server|node_modules|protocol\/tests))\/|^src\/.*(\.web\.jsx?$|\/browser\/)/;
 
+const COMMENT = /^\s*(\/\/|\/?\*)/;
+
 const packageOf = source =>
   source.match(/.*node_modules\/((@[^/]+\/)?[^/]+)/)?.[1];
 
@@ -43,21 +45,23 @@ export function findFaults(code, map, appFolder) {
       .filter(source => MUST_NOT_SHIP.test(source))
       .map(source => `${source} must not ship`),
   );
-  const positions = new TraceMap(map);
-  // The map has no entry for some lines, such as those inside a string. The nearest one above serves.
-  function sourceAt(line, column) {
-    const { source } = originalPositionFor(positions, { line, column });
-    return source ?? (line > 1 ? sourceAt(line - 1, Infinity) : 'index.js');
-  }
   const lines = code.split('\n');
+  const positions = new TraceMap(map);
+  // Lines that Babel adds at the top of a module are not in the map, so the next mapped line tells.
+  function sourceAt(line) {
+    const { source } = originalPositionFor(positions, {
+      line,
+      column: Infinity,
+    });
+    return source ?? (line < lines.length ? sourceAt(line + 1) : 'index.js');
+  }
   for (const name of [...missingOnHermes, 'bytesToUtf8']) {
     const pattern = patternFor(name);
     lines.forEach((line, index) => {
-      const column = /^\s*(\/\/|\/?\*)/.test(line) ? -1 : line.search(pattern);
-      if (column < 0) {
+      if (!pattern.test(line) || COMMENT.test(line)) {
         return;
       }
-      const source = relative(appFolder, sourceAt(index + 1, column));
+      const source = relative(appFolder, sourceAt(index + 1));
       if (!HARMLESS[packageOf(source)]?.includes(name)) {
         faults.add(`${source} uses ${name}, which Hermes lacks`);
       }
