@@ -51,3 +51,8 @@ writeFileSync(
 await sharp(Buffer.from(svg(0)))
   .removeAlpha()
   .toFile('ios/CcaCapture/Images.xcassets/AppIcon.appiconset/icon.png');
+
+// The sign-in screen shows this one.
+await sharp(Buffer.from(svg(16)))
+  .resize(288)
+  .toFile('assets/mark.png');
