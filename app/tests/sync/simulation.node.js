@@ -6,6 +6,8 @@ import { histories, playHistory } from './simulation/histories.js';
 // `npm run simulate` sets these for a long run.
 const numRuns = Number(process.env.SIMULATION_RUNS ?? 30);
 const seed = Number(process.env.SIMULATION_SEED ?? 1);
+// Shrinking a failed history takes minutes.
+const endOnFailure = !process.env.SIMULATION_SHRINK;
 
 const server = await startTestServer();
 after(server.close);
@@ -13,5 +15,5 @@ after(server.close);
 test(`${numRuns} random histories of four phones at two sites lose, double and leak nothing`, () =>
   fc.assert(
     fc.asyncProperty(histories, history => playHistory(server, history)),
-    { numRuns, seed, includeErrorInReport: true },
+    { numRuns, seed, includeErrorInReport: true, endOnFailure },
   ));
