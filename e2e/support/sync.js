@@ -43,3 +43,24 @@ export async function syncFromHome(phone, step, result) {
   await step(phone, result);
   await leaveSync(phone);
 }
+
+/** Opens the first conflict or refusal in the list. */
+export const openProblem = (phone, programId) =>
+  phone.page
+    .getByTestId('problems')
+    .getByText(`${programId} ·`)
+    .first()
+    .click();
+
+/** Taps a way out after a look at the copies, since the app ignores a tap that comes sooner. */
+export async function choose(phone, way) {
+  await phone.button(`sync.way.${way}`).waitFor();
+  await phone.page.waitForTimeout(600);
+  await phone.tap(`sync.way.${way}`);
+}
+
+/** The records of one list that the server holds for a caller's site, with these values. */
+export const heldFor = caller => async (list, values) =>
+  (await caller.download())[list].filter(record =>
+    Object.entries(values).every(([field, value]) => record[field] === value),
+  );

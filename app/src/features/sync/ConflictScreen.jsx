@@ -55,8 +55,10 @@ export default function ConflictScreen({ navigation, route }) {
       <Screen>
         <EmptyState
           icon="check-all"
-          tone="success"
-          title={t('sync.noProblem')}
+          tone={left > 0 ? 'warning' : 'success'}
+          title={
+            left > 0 ? t('sync.skipped', { count: left }) : t('sync.noProblem')
+          }
           text={t('sync.uploadNext')}
         >
           <Button

@@ -27,7 +27,8 @@ export function RecordFacts({ title, type, record, except = [] }) {
     .map(field => describeField(field, record, words))
     .map(fact => ({ ...fact, wide: fact.value.length > LONG_VALUE }));
   return (
-    <Card title={title}>
+    // A keyboard needs a stop here, to scroll a screen that has no other.
+    <Card title={title} tabIndex={0}>
       <FactGrid facts={facts} />
     </Card>
   );

@@ -15,7 +15,7 @@ export const causeKey = ({ outcome, reason }) =>
 /** What happened, at more length. */
 export const storyKey = ({ outcome, reason }) =>
   outcome === 'failed'
-    ? errorKey(reason)
+    ? errorKey(reason === 'storage_full' ? 'server_full' : reason)
     : `sync.story.${known('story', reason)}`;
 
 /** Why a choice was not carried out. */

@@ -86,6 +86,7 @@ export default {
   showMore: 'Show more',
   left: '{{count}} left',
   skip: 'Skip for now',
+  skipped: '{{count}} skipped, still to check',
   noProblem: 'Nothing left to check',
   uploadNext: 'Upload to send what you chose.',
   backToSync: 'Back to Sync',

@@ -71,6 +71,7 @@ export default {
   showMore: 'แสดงเพิ่ม',
   left: 'เหลือ {{count}}',
   skip: 'ข้ามไปก่อน',
+  skipped: 'ข้ามไว้ {{count}} รายการ ยังต้องตรวจสอบ',
   noProblem: 'ไม่มีรายการต้องตรวจสอบแล้ว',
   uploadNext: 'อัปโหลดเพื่อส่งฉบับที่เลือก',
   backToSync: 'กลับไปหน้าซิงก์',
