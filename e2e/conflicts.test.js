@@ -169,8 +169,7 @@ test('a suspected case is given up only after a question, and then the next prob
   await phone.see('problems.program_id_in_use');
   await type(phone, { programId: '94002' });
   await phone.tap('common.save');
-  await phone.tap('sync.way.retry');
-  await phone.see('sync.waitingCount', { count: 0 });
+  await uploadChoices(phone);
   assert.equal((await registered('94002')).length, 1);
   assert.equal(
     (await onServer('visits', { id: visit.id }))[0].conclusion,
