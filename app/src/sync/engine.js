@@ -93,7 +93,8 @@ export function createSyncEngine(store, { api, files, sleep = wait }) {
           if (!fault.code) {
             throw fault;
           }
-          error = fault.code;
+          // The server and the phone give a full disk the same code.
+          error = fault.status === 507 ? 'server_full' : fault.code;
         } finally {
           runningId = null;
         }
