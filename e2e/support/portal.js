@@ -13,14 +13,23 @@ export function portalSteps(page, server) {
   }
   async function openPerson(search) {
     await open('/people', { search });
-    await page.locator('a.card').click();
+    await page.locator('.list a').click();
     await page.locator('#history').waitFor();
+  }
+  async function searchForSite(id) {
+    const [{ name }] = await server.rows('sites', { id });
+    await page.fill('#search', name);
+    await submit('Search', /search=/);
+    return name;
   }
   const granting =
     button =>
     async (email, { siteId, role, despiteUnsent } = {}) => {
       await openPerson(email);
-      if (siteId) await page.selectOption('#siteId', siteId);
+      if (siteId) {
+        await searchForSite(siteId);
+        await page.check(`[name=siteId][value=${siteId}]`);
+      }
       if (role) await page.check(`[name=role][value=${role}]`);
       if (despiteUnsent) await page.check('[name=unsentSeen]');
       await submit(button, /done=/);
@@ -35,6 +44,9 @@ export function portalSteps(page, server) {
       siteId = 'site-a',
     }) {
       await open('/apply');
+      await page
+        .getByRole('link', { name: await searchForSite(siteId) })
+        .click();
       const typed = {
         email,
         displayName,
@@ -45,7 +57,6 @@ export function portalSteps(page, server) {
       for (const [id, text] of Object.entries(typed))
         await page.fill(`#${id}`, text);
       await page.getByLabel('Nurse').check();
-      await page.selectOption('#siteId', siteId);
       await page.setInputFiles('#documents', {
         name: 'card.pdf',
         mimeType: 'application/pdf',

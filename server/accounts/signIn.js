@@ -1,7 +1,8 @@
 import { audit } from '../audit.js';
 import { Refusal } from '../http/errors.js';
 import { isPasswordOf } from './passwords.js';
-import { spendPasswordTry } from './throttle.js';
+import { networkOf, spendPasswordTry } from './throttle.js';
+import { inTurn } from './turns.js';
 
 export const wrongCredentials = () =>
   new Refusal(
@@ -13,11 +14,7 @@ export const wrongCredentials = () =>
 export const userByEmail = (tx, email) =>
   tx.selectFrom('users').selectAll().where('email', '=', email);
 
-/**
- * The one way that a password is checked: throttled, and in the trail when it is refused.
- * After a right password `admit(tx, user, isKnownSource)` answers the result, or a Refusal.
- */
-export async function withPassword(app, attempt, admit) {
+async function checkPassword(app, attempt, admit) {
   const { asAccounts } = app.database;
   const { forgive, isKnownSource } = await spendPasswordTry(app, attempt);
   const found = await asAccounts(tx =>
@@ -50,3 +47,13 @@ export async function withPassword(app, attempt, admit) {
   if (answer instanceof Refusal) throw answer;
   return answer;
 }
+
+/**
+ * The one way that a password is checked: throttled, and in the trail when it is refused.
+ * After a right password `admit(tx, user, isKnownSource)` answers the result, or a Refusal.
+ * A try counts as wrong until it is checked, so one source's tries for an account take turns.
+ */
+export const withPassword = (app, attempt, admit) =>
+  inTurn(`${networkOf(attempt.address)} ${attempt.email}`, () =>
+    checkPassword(app, attempt, admit),
+  );

@@ -62,13 +62,12 @@ export const siteForm = z.object({
   revision: count.optional(),
 });
 
+export const searchText = z.string().max(LIMITS.emailLength).default('');
 export const searchQuery = z.looseObject({
-  search: z.string().max(LIMITS.emailLength).default(''),
+  search: searchText,
   after: key.optional(),
 });
 export const blankOr = schema => z.literal('').or(schema).default('');
-
-export const readForm = (schema, body) => readWith(schema, body ?? {});
 
 const isGuessable = (text, address) =>
   new Set(text).size < FEWEST_PASSWORD_CHARACTERS ||
@@ -77,7 +76,7 @@ const isGuessable = (text, address) =>
 
 /** A password that is being chosen is typed twice, since no mail can recover it. */
 export function newPasswordProblems(body, address) {
-  const { value, problems } = readForm(z.object({ password }), body);
+  const { value, problems } = readWith(z.object({ password }), body);
   if (problems) return problems;
   if (value.password.length < PORTAL_LIMITS.shortestPassword)
     return { password: 'password_short' };

@@ -30,15 +30,15 @@ export default async function portal(app, { codeWaivedFor }) {
     cookieKey: name,
     cookieOpts: options,
     // A form with files has its token in the address, so it is checked before they are read.
-    getToken: request => request.body?._csrf ?? request.query._csrf,
+    getToken: request => request.body._csrf ?? request.query._csrf,
     getUserInfo: csrfOwnerOf,
     csrfOpts: { hmacKey: deriveKey(app.secretKey, 'csrf') },
   });
-  app.addHook('preValidation', (request, reply, next) =>
-    request.method === 'POST'
-      ? app.csrfProtection(request, reply, next)
-      : next(),
-  );
+  app.addHook('preValidation', (request, reply, next) => {
+    if (request.method !== 'POST') return next();
+    request.body ??= {};
+    return app.csrfProtection(request, reply, next);
+  });
 
   app.register(assetRoutes);
   app.register(sessionRoutes, { codeWaivedFor });

@@ -12,6 +12,7 @@ import {
   writeCookie,
 } from './cookies.js';
 import { PORTAL_LIMITS } from './forms.js';
+import { siteLabel } from './queries/sites.js';
 import { LANGUAGES, wordsIn } from './texts/index.js';
 
 const YEAR_SECONDS = 365 * 24 * 60 * 60;
@@ -52,6 +53,7 @@ function page(name, data) {
     may: action => may(request.user, action),
     csrf: this.generateCsrf({ userInfo: csrfOwnerOf(request) }),
     when: instant => formatInstant(instant, language),
+    siteLabel,
     queryWith: changes => queryWith(request.query, changes),
     done: request.query.done,
     isLater: Boolean(request.query.after),

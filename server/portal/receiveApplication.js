@@ -83,9 +83,9 @@ export async function receiveApplication(request, reply, act) {
   let result;
   try {
     for await (const part of partsOf(request, reply)) {
+      if (typeof part.value === 'string') values[part.fieldname] = part.value;
       // A file input with nothing chosen still sends an empty part.
-      if (!part.file) values[part.fieldname] = part.value;
-      else if (part.filename || part.bytes.length > 0) {
+      if (part.file && (part.filename || part.bytes.length > 0)) {
         documentProblem ??= await receiveDocument(part, documents, files);
       }
     }

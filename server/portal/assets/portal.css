@@ -180,14 +180,35 @@ main,
   gap: 0.75rem;
   padding: 1rem;
 }
-a.card {
+/* Rows that each lead somewhere. */
+.list {
+  background: var(--card);
+  border: 1px solid var(--line);
+  border-radius: 1rem;
+  overflow: hidden;
+}
+.list li + li {
+  border-top: 1px solid var(--line);
+}
+.list a {
+  align-items: center;
   color: inherit;
-  padding-block: 0.75rem;
+  display: grid;
+  gap: 0.75rem;
+  grid-template-columns: 1fr auto;
+  outline-offset: -3px;
+  padding: 0.75rem 1rem;
   text-decoration: none;
 }
-a.card:hover,
-a.card:active {
-  border-color: var(--link);
+.list a::after {
+  border: solid var(--outline);
+  border-width: 2px 2px 0 0;
+  content: '';
+  padding: 4px;
+  rotate: 45deg;
+}
+.list a:is(:hover, :active) {
+  background: var(--page);
 }
 .row {
   align-items: center;
@@ -206,7 +227,7 @@ a.card:active {
 dl {
   display: grid;
   gap: 0.5rem 1rem;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fill, minmax(max(8rem, 40%), 1fr));
 }
 dd {
   white-space: pre-line;
@@ -216,16 +237,37 @@ dd {
 }
 @media (min-width: 48rem) {
   .entries dl {
-    grid-template-columns: repeat(4, 1fr);
+    grid-template-columns: repeat(auto-fill, minmax(10rem, 1fr));
   }
 }
 .filters {
   align-items: end;
-  grid-template-columns: repeat(auto-fit, minmax(15rem, 1fr));
+  display: grid;
+  gap: 0.75rem;
+  grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
 }
-.actions {
+details .filters {
+  align-items: start;
+}
+summary {
+  color: var(--link);
+  cursor: pointer;
+  padding-block: 0.7rem;
+}
+.actions,
+.search {
+  align-items: end;
   display: flex;
+  flex-wrap: wrap;
   gap: 0.5rem;
+}
+.search .field {
+  flex: 1 1 10rem;
+}
+@media (max-width: 40rem) {
+  .actions > * {
+    flex: auto;
+  }
 }
 
 .pill {
@@ -266,10 +308,15 @@ dd {
 .disc {
   background: var(--neutral);
   border-radius: 50%;
-  color: var(--muted);
-  font-size: 2rem;
-  line-height: 5rem;
-  width: 5rem;
+  display: grid;
+  padding: 20px;
+}
+.disc svg {
+  fill: none;
+  stroke: var(--muted);
+  stroke-linejoin: round;
+  stroke-width: 1.5;
+  width: 40px;
 }
 
 .field {
@@ -289,20 +336,36 @@ fieldset {
   border: 0;
   display: flex;
   flex-wrap: wrap;
-  gap: 0 1.25rem;
+  gap: 0.5rem;
   padding: 0;
+}
+legend {
+  margin-bottom: 0.25rem;
 }
 .choice {
   align-items: center;
+  border: 1px solid var(--outline);
+  border-radius: 0.75rem;
+  cursor: pointer;
   display: flex;
+  flex: auto;
   gap: 0.5rem;
   min-height: 48px;
+  padding: 0.5rem 0.75rem;
+}
+.stacked .choice {
+  flex-basis: 100%;
+}
+.choice:has([type='radio']:checked) {
+  background: var(--info);
+  border-color: var(--link);
+  color: var(--info-ink);
 }
 .choice input {
   accent-color: #2563eb;
   flex: none;
-  height: 1.5rem;
-  width: 1.5rem;
+  height: 1.25rem;
+  width: 1.25rem;
 }
 .field > :is(input, select, textarea) {
   background: var(--card);
@@ -311,7 +374,7 @@ fieldset {
   color: var(--ink);
   font: inherit;
   min-height: 48px;
-  padding: 0.625rem 0.75rem;
+  padding: 0.6875rem 0.75rem;
   width: 100%;
 }
 .field > [aria-invalid] {
@@ -335,7 +398,7 @@ button,
   cursor: pointer;
   font: inherit;
   font-weight: 600;
-  padding: 0.7rem 1.25rem;
+  padding: 0.75rem 1.25rem;
   text-align: center;
   text-decoration: none;
 }

@@ -1,6 +1,5 @@
+import { sql } from 'kysely';
 import { matching, readPage } from './lists.js';
-
-const { compare } = new Intl.Collator('th');
 
 export const siteWith = (tx, id) =>
   tx.selectFrom('sites').selectAll().where('id', '=', id).executeTakeFirst();
@@ -16,23 +15,15 @@ export const searchSites = (tx, { search, after }) =>
     after,
   );
 
-/** Every site as a choice, grouped by province, in Thai dictionary order. */
-export async function siteChoices(tx) {
-  const sites = await tx
+export const siteLabel = ({ name, province }) => `${name}, ${province}`;
+
+/** No two sites share a name and a province. */
+export const siteLabelled = (tx, label) =>
+  tx
     .selectFrom('sites')
-    .select(['id', 'name', 'province'])
-    .execute();
-  sites.sort(
-    (a, b) => compare(a.province, b.province) || compare(a.name, b.name),
-  );
-  const groups = [];
-  for (const { id, name, province } of sites) {
-    if (groups.at(-1)?.label !== province)
-      groups.push({ label: province, options: [] });
-    groups.at(-1).options.push([id, name]);
-  }
-  return groups;
-}
+    .selectAll()
+    .where(sql`name || ', ' || province`, '=', label)
+    .executeTakeFirst();
 
 /** The problem with a form's site, when it names one that does not exist. */
 export const siteProblems = async (tx, form) =>

@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
-import { hasProblems } from '../../../protocol/problems.js';
+import { key } from '../../../protocol/fields.js';
+import { hasProblems, readWith } from '../../../protocol/problems.js';
 import {
   applicationsOf,
   applyAgain,
@@ -15,28 +16,45 @@ import { writeCookie } from '../cookies.js';
 import {
   applyAgainForm,
   applyForm,
+  blankOr,
   newPasswordProblems,
-  readForm,
   searchQuery,
 } from '../forms.js';
 import { needs } from '../needs.js';
-import { personWith, waitingPeople } from '../queries/people.js';
-import { siteChoices, siteProblems } from '../queries/sites.js';
+import { personWith } from '../queries/people.js';
+import { searchSites, siteProblems, siteWith } from '../queries/sites.js';
 import {
   MULTIPART_SETTINGS,
   receiveApplication,
 } from '../receiveApplication.js';
 
+const STEPS = {
+  schema: { querystring: searchQuery.extend({ siteId: blankOr(key) }) },
+};
+
 export default async function applicationRoutes(app) {
   const { asAccounts } = app.database;
   await app.register(multipart, MULTIPART_SETTINGS);
 
+  const siteOf = ({ siteId }) =>
+    key.safeParse(siteId).success && asAccounts(tx => siteWith(tx, siteId));
+
   const showForm = async (reply, data) =>
     reply.page('apply', {
       professions: PROFESSIONS,
-      sites: await asAccounts(siteChoices),
+      site: await siteOf(data.values),
       ...data,
     });
+
+  /** The site comes first, so that searching for it costs no password or document. */
+  async function showStep({ query }, reply, earlier) {
+    const values = { ...earlier, siteId: query.siteId };
+    if (await siteOf(values)) return showForm(reply, { values });
+    return reply.page('chooseSite', {
+      values: query,
+      ...(await asAccounts(tx => searchSites(tx, query))),
+    });
+  }
 
   /** Answers what `store` answers, or {mistake} with what was typed. */
   async function receive(request, reply, { schema, otherProblems, store }) {
@@ -45,7 +63,7 @@ export default async function applicationRoutes(app) {
       request,
       reply,
       async ({ values, documents, documentProblem }) => {
-        const { value: form, problems: typed } = readForm(schema, values);
+        const { value: form, problems: typed } = readWith(schema, values);
         const problems = {
           ...typed,
           ...otherProblems?.(values),
@@ -63,7 +81,9 @@ export default async function applicationRoutes(app) {
     );
   }
 
-  app.get('/apply', needs('visit'), (request, reply) => showForm(reply));
+  app.get('/apply', { ...needs('visit'), ...STEPS }, (request, reply) =>
+    showStep(request, reply),
+  );
 
   // An address that has an account gets the same work and the same reply as a new one.
   app.post('/apply', needs('visit'), async (request, reply) => {
@@ -106,10 +126,15 @@ export default async function applicationRoutes(app) {
     },
   };
 
-  app.get('/application/again', afterRejection, async ({ user }, reply) => {
-    const [latest] = await asAccounts(tx => applicationsOf(tx, user.id));
-    return showForm(reply, { values: latest ?? user });
-  });
+  app.get(
+    '/application/again',
+    { ...afterRejection, ...STEPS },
+    async (request, reply) => {
+      const { user } = request;
+      const [latest] = await asAccounts(tx => applicationsOf(tx, user.id));
+      return showStep(request, reply, latest ?? user);
+    },
+  );
 
   app.post('/application/again', afterRejection, async (request, reply) => {
     const { user } = request;
@@ -132,11 +157,4 @@ export default async function applicationRoutes(app) {
       'applied',
     );
   });
-
-  app.get(
-    '/applications',
-    { ...needs('administer'), schema: { querystring: searchQuery } },
-    async ({ query }, reply) =>
-      reply.page('queue', await asAccounts(tx => waitingPeople(tx, query))),
-  );
 }

@@ -1,5 +1,5 @@
 import QRCode from 'qrcode';
-import { hasProblems } from '../../../protocol/problems.js';
+import { hasProblems, readWith } from '../../../protocol/problems.js';
 import { holderOfLink } from '../../accounts/passwordLinks.js';
 import { hashPassword } from '../../accounts/passwords.js';
 import { startPortalSession } from '../../accounts/portalSessions.js';
@@ -14,7 +14,6 @@ import {
   codeForm,
   currentPasswordForm,
   newPasswordProblems,
-  readForm,
 } from '../forms.js';
 import { needs } from '../needs.js';
 
@@ -36,7 +35,7 @@ export default async function passwordRoutes(app) {
     '/password',
     needs('manageOwnSignIn'),
     async ({ user, body, ip }, reply) => {
-      const current = readForm(currentPasswordForm, body);
+      const current = readWith(currentPasswordForm, body);
       const problems = {
         ...current.problems,
         ...newPasswordProblems(body, user.email),
@@ -101,7 +100,7 @@ export default async function passwordRoutes(app) {
     async ({ params, body, ip }, reply) => {
       const holder = await asAccounts(tx => holderOf(tx, params.token));
       const { totp, totpSecret, email } = holder;
-      const code = readForm(codeForm, body).value?.code ?? '';
+      const code = readWith(codeForm, body).value?.code ?? '';
       const totpLastStep = totp && stepOfCode(totp, code, app.now());
       const problems = {
         ...newPasswordProblems(body, email),

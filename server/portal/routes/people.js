@@ -1,12 +1,21 @@
 import * as z from 'zod';
 import { blankOr, searchQuery } from '../forms.js';
 import { needs } from '../needs.js';
-import { searchPeople } from '../queries/people.js';
+import { searchPeople, waitingPeople } from '../queries/people.js';
 
 const STATUSES = ['approved', 'pending', 'rejected'];
 const peopleQuery = searchQuery.extend({ status: blankOr(z.enum(STATUSES)) });
 
 export default async function peopleRoutes(app) {
+  const { asAccounts } = app.database;
+
+  app.get(
+    '/applications',
+    { ...needs('administer'), schema: { querystring: searchQuery } },
+    async ({ query }, reply) =>
+      reply.page('queue', await asAccounts(tx => waitingPeople(tx, query))),
+  );
+
   app.get(
     '/people',
     { ...needs('administer'), schema: { querystring: peopleQuery } },
@@ -14,7 +23,7 @@ export default async function peopleRoutes(app) {
       reply.page('people', {
         values: query,
         statuses: STATUSES,
-        ...(await app.database.asAccounts(tx => searchPeople(tx, query))),
+        ...(await asAccounts(tx => searchPeople(tx, query))),
       }),
   );
 }

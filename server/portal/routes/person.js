@@ -1,5 +1,6 @@
 import { SITE_ROLES } from '../../../protocol/access.js';
-import { hasProblems } from '../../../protocol/problems.js';
+import { key } from '../../../protocol/fields.js';
+import { hasProblems, readWith } from '../../../protocol/problems.js';
 import { applicationsOf } from '../../accounts/applications.js';
 import { decide, lockManagedPerson } from '../../accounts/decisions.js';
 import { issueLink, LINK_HOURS } from '../../accounts/passwordLinks.js';
@@ -7,11 +8,11 @@ import { phonesOf } from '../../accounts/phoneSessions.js';
 import { unsentAt, unsentWorkOf } from '../../accounts/unsentWork.js';
 import { audit } from '../../audit.js';
 import { notFound } from '../../http/errors.js';
-import { DECISION_FORMS, keyIn, readForm, uuidIn } from '../forms.js';
+import { DECISION_FORMS, keyIn, searchQuery, uuidIn } from '../forms.js';
 import { needs } from '../needs.js';
 import { addressOf } from '../pages.js';
 import { personWith } from '../queries/people.js';
-import { siteChoices, siteProblems } from '../queries/sites.js';
+import { searchSites, siteProblems, siteWith } from '../queries/sites.js';
 import { readTrail } from '../queries/trail.js';
 
 const pathOf = id => `/portal/people/${id}`;
@@ -35,35 +36,50 @@ async function loadPerson(tx, id, now) {
     applications: await applicationsOf(tx, id),
     phones: await phonesOf(tx, id, now),
     history: await readTrail(tx, { subjectId: id }),
-    sites: await siteChoices(tx),
   };
+}
+
+/** The sites that a decision offers: the ones in play, then those that a search found. */
+async function siteOptions(tx, ids, search) {
+  const found = search ? await searchSites(tx, { search }) : undefined;
+  const sites = new Map();
+  for (const id of ids.filter(one => key.safeParse(one).success)) {
+    sites.set(id, await siteWith(tx, id));
+  }
+  for (const site of found?.rows ?? []) sites.set(site.id, site);
+  return { found, sites: [...sites.values()].filter(Boolean) };
 }
 
 export default async function personRoutes(app) {
   const { asAccounts } = app.database;
   const administer = needs('administer');
 
-  async function show(reply, id, { typed, ...data } = {}) {
+  async function show(reply, id, { typed, search, ...data } = {}) {
     const loaded = await asAccounts(tx => loadPerson(tx, id, app.now()));
     const { person, applications } = loaded;
-    const asked =
-      person.approvalStatus === 'pending' && applications[0]?.siteId;
+    const asked = applications[0]?.siteId;
+    const siteId =
+      person.approvalStatus === 'pending'
+        ? (asked ?? person.siteId)
+        : (person.siteId ?? asked);
+    const { role, revision } = person;
     return reply.page('person', {
       ...loaded,
+      ...(await asAccounts(tx =>
+        siteOptions(tx, [siteId, typed?.siteId], search),
+      )),
       roles: SITE_ROLES,
       here: pathOf(id),
-      values: {
-        siteId: asked || (person.siteId ?? applications[0]?.siteId),
-        role: person.role,
-        revision: person.revision,
-        ...typed,
-      },
+      values: { siteId, role, revision, search, ...typed },
       ...data,
     });
   }
 
-  app.get('/people/:id', administer, ({ params }, reply) =>
-    show(reply, keyIn(params.id)),
+  app.get(
+    '/people/:id',
+    { ...administer, schema: { querystring: searchQuery } },
+    ({ params, query }, reply) =>
+      show(reply, keyIn(params.id), { search: query.search }),
   );
 
   for (const [name, schema] of Object.entries(DECISION_FORMS)) {
@@ -72,7 +88,7 @@ export default async function personRoutes(app) {
       administer,
       async ({ params, body, user }, reply) => {
         const id = keyIn(params.id);
-        const { value: form, problems: mistyped } = readForm(schema, body);
+        const { value: form, problems: mistyped } = readWith(schema, body);
         const problems =
           mistyped ?? (await asAccounts(tx => siteProblems(tx, form)));
         // The form keeps its old revision, so a decision made meanwhile is still noticed.

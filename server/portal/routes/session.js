@@ -1,4 +1,5 @@
 import { may } from '../../../protocol/access.js';
+import { readWith } from '../../../protocol/problems.js';
 import {
   endPortalSession,
   startPortalSession,
@@ -9,7 +10,7 @@ import { spendCode } from '../../accounts/totp.js';
 import { audit } from '../../audit.js';
 import { Refusal, setRefusalStatus } from '../../http/errors.js';
 import { sessionTokenOf, userOfCookie, writeCookie } from '../cookies.js';
-import { readForm, signInForm } from '../forms.js';
+import { signInForm } from '../forms.js';
 import { needs } from '../needs.js';
 import { waitOf } from '../pages.js';
 
@@ -44,7 +45,7 @@ export default async function sessionRoutes(app, { codeWaivedFor }) {
 
   app.post('/sign-in', needs('visit'), async (request, reply) => {
     const { body: values, ip: address } = request;
-    const { value: form, problems } = readForm(signInForm, values);
+    const { value: form, problems } = readWith(signInForm, values);
     if (problems) return reply.refuseForm('signIn', { values, problems });
 
     async function admit(tx, user, isKnownSource) {

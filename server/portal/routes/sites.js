@@ -1,10 +1,17 @@
 import { sql } from 'kysely';
+import { readWith } from '../../../protocol/problems.js';
 import { audit } from '../../audit.js';
 import { notFound } from '../../http/errors.js';
-import { keyIn, readForm, searchQuery, siteForm } from '../forms.js';
+import { keyIn, searchQuery, siteForm } from '../forms.js';
 import { needs } from '../needs.js';
 import { staffOf } from '../queries/people.js';
 import { searchSites, siteWith } from '../queries/sites.js';
+
+async function existingSite(tx, id) {
+  const site = await siteWith(tx, id);
+  if (!site) throw notFound();
+  return site;
+}
 
 /** Adds a site, or changes the one with this ID. Answers {id}, {stale} or {problems}. */
 async function saveSite(tx, actorId, id, { revision, name, province }) {
@@ -12,7 +19,7 @@ async function saveSite(tx, actorId, id, { revision, name, province }) {
   await sql`select pg_advisory_xact_lock(hashtext('cca-capture sites'))`.execute(
     tx,
   );
-  if (id && (await siteWith(tx, id))?.revision !== revision)
+  if (id && (await existingSite(tx, id)).revision !== revision)
     return { stale: true };
   const twin = await tx
     .selectFrom('sites')
@@ -42,15 +49,14 @@ export default async function siteRoutes(app) {
   async function show(reply, id, data) {
     const loaded = await asAccounts(async tx => {
       if (!id) return {};
-      const site = await siteWith(tx, id);
-      if (!site) throw notFound();
+      const site = await existingSite(tx, id);
       return { site, values: site, staff: await staffOf(tx, id) };
     });
     return reply.page('site', { ...loaded, ...data });
   }
 
   async function save({ body: values, user }, reply, id) {
-    const { value: form, problems } = readForm(siteForm, values);
+    const { value: form, problems } = readWith(siteForm, values);
     const result = problems
       ? { problems }
       : await asAccounts(tx => saveSite(tx, user.id, id, form));

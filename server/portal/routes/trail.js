@@ -6,38 +6,62 @@ import {
 } from '../../../protocol/dates.js';
 import { key, uuid } from '../../../protocol/fields.js';
 import { parseLookupId } from '../../../protocol/identifiers.js';
-import { LIMITS } from '../../../protocol/limits.js';
 import { hasProblems } from '../../../protocol/problems.js';
 import { cleanEmail, cleanLine } from '../../../protocol/text.js';
 import { later } from '../../accounts/time.js';
-import { blankOr } from '../forms.js';
+import { blankOr, searchText } from '../forms.js';
 import { needs } from '../needs.js';
 import { personWith, searchPeople, staffOf } from '../queries/people.js';
-import { siteChoices, siteWith } from '../queries/sites.js';
+import {
+  searchSites,
+  siteLabel,
+  siteLabelled,
+  siteWith,
+} from '../queries/sites.js';
 import { findRecords, readTrail, TRAIL_CURSOR } from '../queries/trail.js';
 import { TRAIL_ACTIONS } from '../texts/trail.js';
 
-const typed = z.string().max(LIMITS.emailLength).default('');
 const trailQuery = z.looseObject({
-  person: typed,
+  person: searchText,
+  site: searchText,
   siteId: blankOr(key),
-  record: typed,
+  record: searchText,
   action: blankOr(z.enum(TRAIL_ACTIONS)),
-  from: typed,
-  to: typed,
+  from: searchText,
+  to: searchText,
   after: z.string().regex(TRAIL_CURSOR).optional(),
 });
 
 // Like the parsers in protocol/, these answer {value} or {problem}.
 
+/** `choices` pairs a text that would pick one row alone with its label. */
+function onlyOne(rows, noun, choiceOf) {
+  if (rows.length === 1) return { value: rows[0] };
+  if (rows.length === 0) return { problem: `${noun}_unknown` };
+  return { problem: 'unclear', choices: rows.map(choiceOf) };
+}
+
 async function readPerson(tx, text) {
   if (!cleanLine(text)) return {};
-  const exact = await personWith(tx, 'email', cleanEmail(text));
-  const rows = exact
-    ? [exact]
-    : (await searchPeople(tx, { search: text })).rows;
-  if (rows.length === 1) return { value: rows[0] };
-  return { problem: rows.length === 0 ? 'person_unknown' : 'person_unclear' };
+  const value = await personWith(tx, 'email', cleanEmail(text));
+  if (value) return { value };
+  const { rows } = await searchPeople(tx, { search: text });
+  return onlyOne(rows, 'person', ({ email, displayName }) => [
+    email,
+    `${displayName} (${email})`,
+  ]);
+}
+
+/** A link names a site by its ID, and a person by words. */
+async function readSite(tx, { site: text, siteId }) {
+  if (!cleanLine(text)) {
+    if (!siteId) return {};
+    return onlyOne([await siteWith(tx, siteId)].filter(Boolean), 'site');
+  }
+  const value = await siteLabelled(tx, cleanLine(text));
+  if (value) return { value };
+  const { rows } = await searchSites(tx, { search: text });
+  return onlyOne(rows, 'site', site => [siteLabel(site), siteLabel(site)]);
 }
 
 async function readRecord(tx, text) {
@@ -64,24 +88,31 @@ const readersOf = async (tx, { siteId, since }) => ({
 async function search(tx, query) {
   const read = {
     person: await readPerson(tx, query.person),
+    site: await readSite(tx, query),
     record: await readRecord(tx, query.record),
     from: parseDay(query.from),
     to: parseDay(query.to),
   };
-  const [person, record, from, to] = Object.values(read).map(one => one.value);
+  const [person, site, record, from, to] = Object.values(read).map(
+    one => one.value,
+  );
   if (from && to && from > to) read.to.problem = 'date_order';
   const problems = Object.fromEntries(
     Object.entries(read)
       .filter(([, one]) => one.problem)
       .map(([name, one]) => [name, one.problem]),
   );
-  if (hasProblems(problems)) return { problems };
+  const values = { ...query, ...(site && { site: siteLabel(site) }) };
+  if (hasProblems(problems)) {
+    const choices = { person: read.person.choices, site: read.site.choices };
+    return { values, problems, choices };
+  }
 
   return {
-    problems,
+    values,
     readers: record?.siteId && (await readersOf(tx, record)),
     entries: await readTrail(tx, {
-      siteId: query.siteId,
+      siteId: site?.id,
       action: query.action,
       after: query.after,
       personId: person?.id,
@@ -97,13 +128,10 @@ export default async function trailRoutes(app) {
     '/trail',
     { ...needs('administer'), schema: { querystring: trailQuery } },
     async ({ query }, reply) => {
-      const found = await app.database.asAccounts(async tx => ({
-        sites: await siteChoices(tx),
-        ...(await search(tx, query)),
-      }));
+      const found = await app.database.asAccounts(tx => search(tx, query));
       return reply
         .code(found.entries ? 200 : 400)
-        .page('trail', { ...found, values: query, actions: TRAIL_ACTIONS });
+        .page('trail', { ...found, actions: TRAIL_ACTIONS });
     },
   );
 }

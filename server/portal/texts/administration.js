@@ -46,7 +46,7 @@ export default {
   'person.trail': ['ดูบันทึกทั้งหมดของบุคคลนี้', 'See this person’s whole trail'],
   'decision.approve': ['อนุมัติ', 'Approve'],
   'decision.approve.title': ['อนุมัติใบสมัคร', 'Approve the application'],
-  'decision.approve.hint': [
+  'decision.grant.hint': [
     'จะเห็นข้อมูลผู้เข้าร่วมทุกคนของหน่วยนี้',
     'They will see every record of this site.',
   ],
@@ -70,9 +70,11 @@ export default {
   ],
   'decision.restore': ['คืนสิทธิ์', 'Restore access'],
   'decision.restore.title': ['ให้สิทธิ์การใช้งาน', 'Give access'],
-  'decision.restore.hint': [
-    'จะเห็นข้อมูลผู้เข้าร่วมทุกคนของหน่วยนี้',
-    'They will see every record of this site.',
+  'decision.findSite': ['ค้นหาหน่วยบริการอื่น', 'Find another site'],
+  'decision.pickSite': ['เลือกหน่วยบริการด้านล่าง', 'Choose the site below.'],
+  'decision.manySites': [
+    'แสดงเพียงบางส่วน พิมพ์ชื่อหรือจังหวัดเพิ่มเพื่อให้แคบลง',
+    'Only the first are shown. Add more of the name, or the province.',
   ],
   'phones.title': ['โทรศัพท์ที่เข้าสู่ระบบอยู่', 'Signed-in phones'],
   'phones.none': ['ไม่มีโทรศัพท์ที่เข้าสู่ระบบอยู่', 'No phone is signed in.'],
@@ -93,6 +95,7 @@ export default {
     'Try other words, or add the site.',
   ],
   'site.add': ['เพิ่มหน่วยบริการ', 'Add a site'],
+  'site.addAnother': ['เพิ่มหน่วยบริการอีกแห่ง', 'Add another site'],
   'site.save': ['บันทึกหน่วยบริการ', 'Save site'],
   'site.trail': ['ดูบันทึกของหน่วยนี้', 'See this site’s trail'],
   'site.stale': [

@@ -19,6 +19,8 @@ export default {
     'ยังไม่มีหน่วยบริการในระบบ โปรดแจ้งผู้ดูแลโครงการ',
     'No site has been added yet. Tell the program’s administrator.',
   ],
+  'apply.step1': ['เลือกหน่วยบริการของคุณก่อน', 'First, choose your site'],
+  'apply.otherSite': ['เลือกหน่วยอื่น', 'Choose another site'],
   'apply.you': ['ข้อมูลผู้สมัคร', 'About you'],
   'apply.account': ['บัญชี', 'Your account'],
   'apply.proof': ['หลักฐานการเป็นเจ้าหน้าที่', 'Proof that you are on the staff'],
@@ -36,8 +38,8 @@ export default {
     'Your application was not sent. Correct the marked fields, then choose the documents again.',
   ],
   'hint.site': [
-    'หากไม่มีหน่วยบริการของคุณ โปรดแจ้งผู้ดูแลโครงการ',
-    'If your site is missing, tell the program’s administrator.',
+    'หากไม่พบหน่วยบริการของคุณ ลองพิมพ์เพียงบางส่วนของชื่อ หรือแจ้งผู้ดูแลโครงการ',
+    'If your site is missing, try a part of its name, or tell the program’s administrator.',
   ],
   'hint.password': [
     'อย่างน้อย {shortestPassword} ตัวอักษร ใช้หลายคำต่อกันได้',

@@ -4,7 +4,6 @@ export default {
   signIn: ['เข้าสู่ระบบ', 'Sign in'],
   signOut: ['ออกจากระบบ', 'Sign out'],
   search: ['ค้นหา', 'Search'],
-  choose: ['เลือก…', 'Choose…'],
   any: ['ทั้งหมด', 'All'],
   firstPage: ['หน้าแรก', 'First page'],
   nextPage: ['หน้าถัดไป', 'Next page'],

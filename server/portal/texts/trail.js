@@ -36,15 +36,29 @@ const texts = {
     'See all downloads of this site',
   ],
   'field.person': ['บุคคล (อีเมลหรือชื่อ)', 'Person (e-mail or name)'],
+  'field.site': ['หน่วยบริการ (ชื่อหรือจังหวัด)', 'Site (name or province)'],
+  'hint.record': [
+    'ดูว่าใครเห็นข้อมูลนี้ได้ ใครให้สิทธิ์ และทำอะไรไปบ้าง',
+    'Shows who can see it, who let them, and what they did.',
+  ],
+  'trail.more': [
+    'บุคคล หน่วยบริการ การกระทำ และวันที่',
+    'Person, site, action and dates',
+  ],
+  'trail.heldBy': [
+    'ระเบียนนี้เป็นของ {site} เฉพาะบุคลากรของหน่วยนี้ที่เห็นได้ ผู้ดูแลโครงการเห็นไม่ได้',
+    'This record belongs to {site}. Only that site’s staff can see it; administrators cannot.',
+  ],
   'field.record': ['รหัสผู้เข้าร่วมหรือรหัสระเบียน', 'Participant ID or record ID'],
   'field.action': ['การกระทำ', 'Action'],
   'field.from': ['ตั้งแต่วันที่', 'From'],
   'field.to': ['ถึงวันที่', 'To'],
   'hint.date': ['วัน/เดือน/ปี พ.ศ.', 'day/month/year'],
   'problem.person_unknown': ['ไม่พบบุคคลนี้', 'Nobody matches this.'],
-  'problem.person_unclear': [
-    'พบมากกว่าหนึ่งคน โปรดพิมพ์อีเมล',
-    'More than one person matches. Type the e-mail address.',
+  'problem.site_unknown': ['ไม่พบหน่วยบริการนี้', 'No site matches this.'],
+  'problem.unclear': [
+    'พบมากกว่าหนึ่งรายการ โปรดเลือกด้านล่างหรือพิมพ์เพิ่ม',
+    'More than one matches. Choose below, or type more.',
   ],
   'problem.record_format': [
     'พิมพ์ตัวเลขรหัสผู้เข้าร่วม หรือรหัสระเบียนแบบเต็ม',
