@@ -27,6 +27,13 @@ export function withConsequences(change) {
   };
 }
 
+/** As withConsequences, on this visit. Nobody chose a referral that the conclusion forced, so it goes with that conclusion. */
+export function changeTo(visit, chosen) {
+  const isReleased =
+    forcedFollowUp(visit) && !forcedFollowUp({ ...visit, ...chosen });
+  return { ...(isReleased && { followUp: null }), ...withConsequences(chosen) };
+}
+
 /** What "No abnormal findings" would fill in, or null when it is not on offer. */
 export function normalAnswersFor(visit) {
   const normal = Object.entries(NORMAL_EXAM);

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { birthDateProblem, readRecord } from '../recordRules.js';
 import { siteSecrets } from '../siteSecrets.js';
-import { normalAnswersFor, withConsequences } from '../visitAnswers.js';
+import {
+  changeTo,
+  normalAnswersFor,
+  withConsequences,
+} from '../visitAnswers.js';
 
 const NOW = Date.parse('2027-01-05T18:00:00Z');
 const ids = { id: crypto.randomUUID(), participantId: crypto.randomUUID() };
@@ -116,4 +120,17 @@ test("only the same site's key matches a national ID or opens a phone number", (
     [same.openPhone(sealed), other.openPhone(sealed)],
     ['0812345678', null],
   );
+});
+
+test('a forced referral goes with its conclusion, and a chosen one stays', () => {
+  const calmer = { conclusion: 'abnormal_non_suspicious' };
+  const forced = changeTo({}, { conclusion: 'suspected_cca' });
+  assert.equal(forced.followUp, 'refer_ct_mri');
+  assert.deepEqual(changeTo(forced, calmer), { ...calmer, followUp: null });
+  assert.deepEqual(changeTo(forced, { kidney: 'cyst' }), { kidney: 'cyst' });
+
+  const chosen = { ...calmer, followUp: 'refer_ct_mri' };
+  assert.deepEqual(changeTo(chosen, { conclusion: 'normal' }), {
+    conclusion: 'normal',
+  });
 });

@@ -1,6 +1,6 @@
 import { hasProblems } from '../../../../protocol/problems.js';
 import {
-  forcedFollowUp,
+  changeTo,
   withConsequences,
 } from '../../../../protocol/visitAnswers.js';
 import {
@@ -64,14 +64,7 @@ export const saveAnswers = key =>
 
 export const chooseAnswers = (key, chosen) =>
   onOpenForm(key, (form, dispatch) => {
-    const before = recordIn(form);
-    // Nobody chose a referral that the conclusion forced, so it goes with that conclusion.
-    const isReleased =
-      forcedFollowUp(before) && !forcedFollowUp({ ...before, ...chosen });
-    const answers = {
-      ...(isReleased && { followUp: null }),
-      ...withConsequences(chosen),
-    };
+    const answers = changeTo(recordIn(form), chosen);
     dispatch(formChanged({ key, answers }));
     return dispatch(saveAnswers(key));
   });
