@@ -1,14 +1,30 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import { Checkbox, RadioButton } from 'react-native-paper';
 import { tw, useTheme } from '../theme/index.js';
 import { Field } from './Field.jsx';
-import { Icon } from './Icon.jsx';
 import { Tappable } from './Tappable.jsx';
 import { Text } from './Text.jsx';
 
-const MARKS = {
-  radio: ['radiobox-blank', 'radiobox-marked'],
-  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
-};
+// Paper's iOS kinds draw nothing until they are chosen.
+const MARKS = { radio: RadioButton.Android, checkbox: Checkbox.Android };
+
+/** The whole answer is the control, so its mark takes no tap, focus or role of its own. */
+const Mark = memo(function PaperMark({ role, checked, ink }) {
+  const Control = MARKS[role];
+  return (
+    <View aria-hidden pointerEvents="none" style={tw`-m-2`}>
+      <Control
+        role="none"
+        tabIndex={-1}
+        focusable={false}
+        status={checked ? 'checked' : 'unchecked'}
+        color={ink}
+        uncheckedColor={ink}
+      />
+    </View>
+  );
+});
 
 /** One answer. By itself, with the role of checkbox, it is a tick box. */
 export function Choice({
@@ -42,7 +58,7 @@ export function Choice({
         style,
       ]}
     >
-      <Icon name={MARKS[role][checked ? 1 : 0]} size={22} color={ink} />
+      <Mark role={role} checked={!!checked} ink={ink} />
       <Text color={ink} style={tw`shrink`}>
         {label}
       </Text>
@@ -86,7 +102,7 @@ export function ChoiceRow({
             readOnly={readOnly || option.disabled}
             invalid={!!field.error}
             onPress={() => onChange(multiple ? toggled(option) : option.value)}
-            style={tw`grow`}
+            style={tw.style('grow', multiple && 'min-w-[30%]')}
           />
         ))}
       </View>

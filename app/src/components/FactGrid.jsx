@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { tw } from '../theme/index.js';
 import { Text } from './Text.jsx';
 
-/** `facts` are {label, value}, two to a row unless `wide`. */
+/** `facts` are {label, value}, two to a row. One that does not fit in half a row gets a whole one. */
 export function FactGrid({ facts }) {
   return (
     <View style={tw`flex-row flex-wrap gap-y-3`}>
-      {facts.map(({ label, value, wide }) => (
-        <View key={label} accessible style={wide ? tw`w-full` : tw`w-1/2 pr-2`}>
+      {facts.map(({ label, value }) => (
+        <View key={label} accessible style={tw`min-w-1/2 max-w-full pr-2`}>
           <Text variant="small" color="muted">
             {label}
           </Text>

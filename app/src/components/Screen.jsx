@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tw, useTheme } from '../theme/index.js';
+import { TightText } from './Text.jsx';
 
 /**
  * The frame of a screen under the header. `top` and `footer` stay in view.
@@ -16,7 +17,9 @@ export function Screen({ top, footer, scroll = true, scrollRef, children }) {
     <View style={[styles.page, !footer && aboveHomeBar]}>
       {top && (
         <View style={[tw`border-b`, styles.surface, sides]}>
-          <View style={[styles.column, tw`px-4 py-2`]}>{top}</View>
+          <View style={[styles.column, tw`px-4 py-2`]}>
+            <TightText>{top}</TightText>
+          </View>
         </View>
       )}
       <View style={[tw`flex-1`, sides]}>
@@ -34,7 +37,9 @@ export function Screen({ top, footer, scroll = true, scrollRef, children }) {
       </View>
       {footer && (
         <View style={[tw`border-t`, styles.surface, sides, aboveHomeBar]}>
-          <View style={[styles.column, tw`gap-2 px-4 py-3`]}>{footer}</View>
+          <View style={[styles.column, tw`gap-2 px-4 py-3`]}>
+            <TightText>{footer}</TightText>
+          </View>
         </View>
       )}
     </View>

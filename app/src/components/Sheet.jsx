@@ -40,6 +40,7 @@ export function Sheet({ title, onDismiss, style, children }) {
             icon="close"
             label={t('common.close')}
             onPress={onDismiss}
+            style={{ backgroundColor: colors.page }}
           />
         </View>
         {children}

@@ -1,9 +1,14 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { tw, useTheme } from '../theme/index.js';
 import { useCovered } from './Coverable.jsx';
 import { Field } from './Field.jsx';
 import { Icon } from './Icon.jsx';
+
+/** Props for a date. A pad of digits alone has nothing to put between day, month and year. */
+export const DATE_KEYPAD = {
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad',
+};
 
 /** `icon` stands at its start and `right`, an IconButton, at its end. Other props go to the input. */
 export function TextField({

@@ -5,7 +5,7 @@ import { tw, useTheme } from '../theme/index.js';
 import { TONE_ICONS } from './Banner.jsx';
 import { useCovered } from './Coverable.jsx';
 import { Icon } from './Icon.jsx';
-import { Text } from './Text.jsx';
+import { Text, TightText } from './Text.jsx';
 
 const GOOD_NEWS_MS = 3000;
 const BAD_NEWS_MS = 7000;
@@ -47,9 +47,11 @@ export function Toast({ text, tone, onDone }) {
       ]}
     >
       <Icon name={TONE_ICONS[tone]} color="onFill" />
-      <Text variant="label" color="onFill" style={tw`flex-1`}>
-        {text}
-      </Text>
+      <TightText>
+        <Text variant="label" color="onFill" style={tw`flex-1`}>
+          {text}
+        </Text>
+      </TightText>
     </Animated.View>
   );
 }

@@ -15,5 +15,5 @@ export { Pill } from './Pill.jsx';
 export { Screen } from './Screen.jsx';
 export { SearchSheet, Sheet } from './Sheet.jsx';
 export { Tappable } from './Tappable.jsx';
-export { Text } from './Text.jsx';
-export { TextField } from './TextField.jsx';
+export { Text, TightText } from './Text.jsx';
+export { DATE_KEYPAD, TextField } from './TextField.jsx';

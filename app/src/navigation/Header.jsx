@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '../components/index.js';
+import { IconButton, Text, TightText } from '../components/index.js';
 import { tw, useTheme } from '../theme/index.js';
 
 export function Header({ navigation, options, back }) {
@@ -25,14 +25,16 @@ export function Header({ navigation, options, back }) {
           />
         )}
       </View>
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={2}
-        style={tw`flex-1 text-center`}
-      >
-        {options.title}
-      </Text>
+      <TightText>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          style={tw`flex-1 text-center`}
+        >
+          {options.title}
+        </Text>
+      </TightText>
       <View style={tw`min-w-12`}>{options.headerRight?.()}</View>
     </View>
   );

@@ -10,10 +10,15 @@ globalThis.sqlite3ApiConfig = { warn() {} };
 // Held until this worker ends. A pool that finds its files taken tries to delete them.
 const takeFiles = () =>
   new Promise(resolve => {
+    const hold = lock =>
+      lock ? new Promise(() => resolve(true)) : resolve(false);
     const signal = AbortSignal.timeout(WAIT_FOR_OTHER_PAGE_MS);
     navigator.locks
-      .request('database', { signal }, () => new Promise(() => resolve(true)))
-      .catch(() => resolve(false));
+      .request('database', { signal }, hold)
+      // On a busy computer the wait can run out with no other page there.
+      .catch(() =>
+        navigator.locks.request('database', { ifAvailable: true }, hold),
+      );
   });
 
 let pool;

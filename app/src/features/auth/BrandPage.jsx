@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../../components/index.js';
+import { Text, TightText } from '../../components/index.js';
 import { tw, useTheme } from '../../theme/index.js';
 import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { Mark } from './Mark.jsx';
@@ -24,20 +24,24 @@ export function BrandPage({ title, text, children }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`grow`}
       >
-        <View style={[tw`grow justify-center pb-5 pt-10`, sides]}>
-          <View style={tw`flex-row items-center justify-center gap-3`}>
-            <Mark size={64} />
-            <View style={tw`shrink`}>
-              <Text variant="display" color="brandText">
-                {t('common.appName')}
-              </Text>
-              <Text variant="small" color="muted">
-                {t('auth.tagline')}
-              </Text>
+        <TightText>
+          <View style={[tw`grow justify-center pb-5 pt-10`, sides]}>
+            <View style={tw`flex-row items-center justify-center gap-3`}>
+              <Mark size={64} />
+              <View style={tw`shrink`}>
+                <Text variant="display" color="brandText">
+                  {t('common.appName')}
+                </Text>
+                <Text variant="small" color="muted">
+                  {t('auth.tagline')}
+                </Text>
+              </View>
             </View>
+            <LanguageSwitch
+              style={[tw`absolute top-0`, { right: right + 8 }]}
+            />
           </View>
-          <LanguageSwitch style={[tw`absolute top-0`, { right: right + 8 }]} />
-        </View>
+        </TightText>
         <View
           style={[
             tw`grow-[2] rounded-t-[40px] pt-5`,

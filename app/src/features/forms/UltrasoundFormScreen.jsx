@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { bangkokDay } from '../../../../protocol/dates.js';
 import { forcedFollowUp } from '../../../../protocol/visitAnswers.js';
-import { Card } from '../../components/index.js';
+import { Card, DATE_KEYPAD } from '../../components/index.js';
 import { ExaminerQuestion } from './ExaminerQuestion.jsx';
 import { FormScreen } from './FormScreen.jsx';
 import { MassQuestions } from './MassQuestions.jsx';
@@ -48,7 +48,7 @@ export default function UltrasoundFormScreen({ route }) {
         <TextQuestion
           field="examDate"
           icon="calendar"
-          inputMode="numeric"
+          {...DATE_KEYPAD}
           placeholder={t('participants.dayPattern')}
           selectTextOnFocus
         />

@@ -20,7 +20,9 @@ function ListHeading({ list, total, onChange }) {
   const { t } = useTranslation();
   const isOn = list === 'suspected';
   return (
-    <View style={tw`-mb-2 flex-row flex-wrap items-center justify-between`}>
+    <View
+      style={tw`-mb-2 flex-row flex-wrap items-center justify-between gap-x-3`}
+    >
       <Text role="heading" variant="heading">
         {t(`home.${list}`)}
         {total > 0 && ` (${total})`}

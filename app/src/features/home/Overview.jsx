@@ -9,6 +9,7 @@ import {
   Pill,
   Tappable,
   Text,
+  TightText,
 } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
 import { selectOnline } from '../../store/onlineSlice.js';
@@ -71,17 +72,19 @@ export function Overview() {
   return (
     <>
       <ExpiryBanner />
-      <View style={tw`flex-row items-center gap-2`}>
-        <View style={tw`flex-1`}>
-          <Text variant="label">
-            {t('home.greeting', { name: user?.displayName })}
-          </Text>
-          <Text variant="small" color="muted">
-            {site?.name} · {formatDay(bangkokDay(Date.now()), i18n.language)}
-          </Text>
+      <TightText>
+        <View style={tw`flex-row items-center gap-2`}>
+          <View style={tw`flex-1`}>
+            <Text variant="label">
+              {t('home.greeting', { name: user?.displayName })}
+            </Text>
+            <Text variant="small" color="muted">
+              {site?.name} · {formatDay(bangkokDay(Date.now()), i18n.language)}
+            </Text>
+          </View>
+          <SyncBadge unsent={status?.unsent} onPress={openSync} />
         </View>
-        <SyncBadge unsent={status?.unsent} onPress={openSync} />
-      </View>
+      </TightText>
       <TileRow>
         <Tile
           icon="qrcode-scan"

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Icon, Tappable, Text } from '../../components/index.js';
+import { Icon, Tappable, Text, TightText } from '../../components/index.js';
 import { useAction } from '../../hooks/index.js';
 import { tw, useTheme } from '../../theme/index.js';
 
@@ -32,15 +32,17 @@ export function Tile({
         color="onFill"
         style={tw`mb-0.5 rounded-full bg-white/20 p-2`}
       />
-      <Text variant="label" color="onFill" style={tw`text-center`}>
-        {label}
-      </Text>
-      {!!detail && (
-        <Text variant="small" color="onFill" style={tw`text-center`}>
-          {detail}
+      <TightText>
+        <Text variant="label" color="onFill" style={tw`text-center`}>
+          {label}
         </Text>
-      )}
-      {children}
+        {!!detail && (
+          <Text variant="small" color="onFill" style={tw`text-center`}>
+            {detail}
+          </Text>
+        )}
+        {children}
+      </TightText>
     </Tappable>
   );
 }

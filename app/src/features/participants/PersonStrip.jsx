@@ -14,11 +14,15 @@ export function PersonStrip({ person, right }) {
         <Text variant="label" numberOfLines={2}>
           {fullName(person)}
         </Text>
-        <Text variant="small" color="muted">
-          {person.programId} · {describeAge(person.birthDate, { t })}
-        </Text>
+        <View
+          style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}
+        >
+          <Text variant="small" color="muted" style={tw`py-0.5`}>
+            {person.programId} · {describeAge(person.birthDate, { t })}
+          </Text>
+          {right}
+        </View>
       </View>
-      {right}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {
   Card,
   Choice,
   ChoiceRow,
+  DATE_KEYPAD,
   Dialog,
   Field,
   ListRow,
@@ -137,7 +138,7 @@ export function RegistrationForm({ formKey, form, person }) {
         </View>
         {textField(
           'birthDate',
-          { ...DIGITS, placeholder: t('participants.dayPattern') },
+          { ...DATE_KEYPAD, placeholder: t('participants.dayPattern') },
           <BirthDateEcho typed={texts.birthDate ?? ''} />,
         )}
       </Card>

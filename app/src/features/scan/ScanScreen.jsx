@@ -10,6 +10,7 @@ import {
   Dialog,
   IconButton,
   Text,
+  TightText,
   useCovered,
 } from '../../components/index.js';
 import QrCamera from '../../device/QrCamera';
@@ -37,14 +38,16 @@ function TopBar({ hint, onClose }) {
         onPress={onClose}
         style={tw`bg-white/20`}
       />
-      <View style={tw`flex-1 items-center`}>
-        <Text role="heading" variant="heading" color="onFill">
-          {t('scan.title')}
-        </Text>
-        <Text variant="small" color="onFill" style={tw`text-center`}>
-          {hint}
-        </Text>
-      </View>
+      <TightText>
+        <View style={tw`flex-1 items-center`}>
+          <Text role="heading" variant="heading" color="onFill">
+            {t('scan.title')}
+          </Text>
+          <Text variant="small" color="onFill" style={tw`text-center`}>
+            {hint}
+          </Text>
+        </View>
+      </TightText>
     </View>
   );
 }
@@ -56,7 +59,8 @@ function Viewfinder({ isWrong }) {
       <View
         style={[
           tw`h-56 w-56 rounded-3xl border-4`,
-          { borderColor: DARK.colors[isWrong ? 'error' : 'link'] },
+          // It must show on a white form, as well as in a dim room.
+          { borderColor: tw.color(isWrong ? 'red-500' : 'blue-500') },
         ]}
       />
       {isWrong && (

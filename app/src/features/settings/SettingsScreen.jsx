@@ -55,7 +55,7 @@ export default function SettingsScreen({ navigation }) {
       >
         <FactGrid
           facts={[
-            { label: t('auth.email'), value: user.email, wide: true },
+            { label: t('auth.email'), value: user.email },
             { label: t('settings.site'), value: site.name },
             {
               label: t('settings.signedInUntil'),

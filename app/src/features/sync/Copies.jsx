@@ -1,6 +1,12 @@
 import { View } from 'react-native';
 import { contentFields } from '../../../../protocol/entities.js';
-import { Card, FactGrid, Icon, Text } from '../../components/index.js';
+import {
+  Card,
+  FactGrid,
+  Icon,
+  Text,
+  TightText,
+} from '../../components/index.js';
 import { tw, useTheme } from '../../theme/index.js';
 import {
   describeField,
@@ -11,7 +17,6 @@ import { useWords } from '../../utils/useWords.js';
 import { disputesSuspicion } from './suspicion.js';
 
 const SIDES = ['local', 'server'];
-const LONG_VALUE = 24;
 
 const fieldsWorthShowing = (type, record) =>
   [...contentFields(type), ...(record.status ? ['status'] : [])].filter(
@@ -24,8 +29,7 @@ export function RecordFacts({ title, type, record, except = [] }) {
   const words = useWords();
   const facts = fieldsWorthShowing(type, record)
     .filter(field => !except.includes(field))
-    .map(field => describeField(field, record, words))
-    .map(fact => ({ ...fact, wide: fact.value.length > LONG_VALUE }));
+    .map(field => describeField(field, record, words));
   return (
     // A keyboard needs a stop here, to scroll a screen that has no other.
     <Card title={title} tabIndex={0}>
@@ -92,27 +96,29 @@ export function Comparison({ problem }) {
     <>
       {ordered.length > 0 && (
         <Card style={tw`gap-2 p-3`}>
-          <View style={tw`flex-row gap-2`}>
-            {SIDES.map(side => (
-              <View key={side} style={tw`flex-1 flex-row items-center gap-1`}>
-                <Icon
-                  name={side === 'local' ? 'cellphone' : 'cloud-outline'}
-                  size={20}
-                />
-                <Text variant="label" style={tw`shrink`}>
-                  {t(`sync.${side}`)}
-                </Text>
-              </View>
+          <TightText>
+            <View style={tw`flex-row gap-2`}>
+              {SIDES.map(side => (
+                <View key={side} style={tw`flex-1 flex-row items-center gap-1`}>
+                  <Icon
+                    name={side === 'local' ? 'cellphone' : 'cloud-outline'}
+                    size={20}
+                  />
+                  <Text variant="label" style={tw`shrink`}>
+                    {t(`sync.${side}`)}
+                  </Text>
+                </View>
+              ))}
+            </View>
+            {ordered.map(field => (
+              <Difference
+                key={field}
+                field={field}
+                problem={problem}
+                isGrave={isGrave(field)}
+              />
             ))}
-          </View>
-          {ordered.map(field => (
-            <Difference
-              key={field}
-              field={field}
-              problem={problem}
-              isGrave={isGrave(field)}
-            />
-          ))}
+          </TightText>
         </Card>
       )}
       <RecordFacts

@@ -24,7 +24,7 @@ export function SyncCard({ status: { lastDownloadAt, unsent } }) {
       busy={running === direction}
       disabled={!!running && running !== direction}
       onPress={() => dispatch(runSync(direction))}
-      style={tw`grow basis-32 px-2`}
+      style={tw`min-w-32 grow px-2`}
     />
   );
 
