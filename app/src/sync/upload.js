@@ -28,7 +28,8 @@ async function answerLostImage({ files }, tx, entry) {
 }
 
 async function storeTwin(tx, type, serverCopy) {
-  const twin = await tx.get(type, serverCopy.id);
+  // Not `get`, which would follow an earlier merge of this very twin.
+  const [twin] = await tx.load(type, [serverCopy.id]);
   tx.put(
     twin?.unsent ? withUnsent(twin, { serverCopy }) : clean(type, serverCopy),
   );

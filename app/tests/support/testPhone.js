@@ -2,7 +2,7 @@ import axios from 'axios';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../../server/demo/accounts.js';
 import { createApi } from '../../src/api/client.js';
 import { openPhone } from '../../src/phone.js';
-import { openNodeDatabase } from './nodeDatabase.js';
+import { openPhoneSqlite } from './phoneSqlite.js';
 
 /** The interface of src/device/files.js, in memory. A picture's `uri` is its bytes. */
 export function memoryFiles() {
@@ -57,14 +57,15 @@ export const failWith = status => config =>
 const overHttp = axios.getAdapter('http');
 
 /**
- * The app's real database code and engine on SQLite, signed in to a real server.
+ * The app's real database code and engine on SQLite 3.39, signed in to a real server.
  * Set `fault` to meddle with requests, and `clockAheadMs` to make its clock wrong.
  */
 export async function testPhone(
   { url },
   who,
-  { db = openNodeDatabase(), session, ...apiOptions } = {},
+  { db: ownDb, session, ...apiOptions } = {},
 ) {
+  const db = ownDb ?? (await openPhoneSqlite());
   const self = {
     db,
     files: memoryFiles(),

@@ -2,6 +2,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { startTestServer } from '../../../server/tests/support/server.js';
 import { histories, playHistory } from './simulation/histories.js';
+import { RARE_HISTORIES } from './simulation/rareHistories.js';
 
 // `npm run simulate` sets these for a long run.
 const numRuns = Number(process.env.SIMULATION_RUNS ?? 30);
@@ -17,3 +18,7 @@ test(`${numRuns} random histories of four phones at two sites lose, double and l
     fc.asyncProperty(histories, history => playHistory(server, history)),
     { numRuns, seed, includeErrorInReport: true, endOnFailure },
   ));
+
+for (const [name, history] of Object.entries(RARE_HISTORIES)) {
+  test(`nothing goes wrong when ${name}`, () => playHistory(server, history));
+}
