@@ -2,6 +2,7 @@ import { DAY_MS } from '../../protocol/dates.js';
 import { LIMITS } from '../../protocol/limits.js';
 import { hashToken, newToken } from './tokens.js';
 import { reportUnsent } from './unsentWork.js';
+import { CALLER_COLUMNS } from './users.js';
 
 export async function startPhoneSession(
   tx,
@@ -45,12 +46,7 @@ export const userOfToken = (tx, token, now) =>
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', now)
     .returning([
-      'users.id',
-      'email',
-      'displayName',
-      'role',
-      'siteId',
-      'approvalStatus',
+      ...CALLER_COLUMNS,
       'session.id as sessionId',
       'deviceId',
       'deviceName',

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { HOUR_MS, later, MINUTE_MS } from './time.js';
 import { hashToken, newToken } from './tokens.js';
+import { CALLER_COLUMNS } from './users.js';
 
 const ADMINISTRATOR_IDLE_MS = 15 * MINUTE_MS;
 const OTHERS_IDLE_MS = HOUR_MS;
@@ -40,14 +41,7 @@ export const userOfPortalToken = (tx, token, now) =>
     .where('tokenHash', '=', hashToken(token))
     .where('idleAt', '>', now)
     .where('expiresAt', '>', now)
-    .returning([
-      'users.id',
-      'email',
-      'displayName',
-      'role',
-      'siteId',
-      'approvalStatus',
-    ])
+    .returning(CALLER_COLUMNS)
     .executeTakeFirst();
 
 export const endPortalSession = (tx, token) =>

@@ -1,3 +1,13 @@
+/** What a request knows of its caller. */
+export const CALLER_COLUMNS = [
+  'users.id',
+  'email',
+  'displayName',
+  'role',
+  'siteId',
+  'approvalStatus',
+];
+
 /** Holds the user until the transaction ends, so that changes to one person come one at a time. */
 export const lockUser = (tx, id) =>
   tx

@@ -21,7 +21,7 @@ export default async function portal(app, { codeWaivedFor }) {
   app.setNotFoundHandler(() => {
     throw notFound();
   });
-  await installPages(app);
+  installPages(app);
 
   app.removeAllContentTypeParsers();
   await app.register(formBody);

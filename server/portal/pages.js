@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import view from '@fastify/view';
 import { Eta } from 'eta';
 import { may } from '../../protocol/access.js';
 import { formatInstant } from '../../protocol/dates.js';
@@ -16,6 +15,12 @@ import { siteLabel } from './queries/sites.js';
 import { LANGUAGES, wordsIn } from './texts/index.js';
 
 const YEAR_SECONDS = 365 * 24 * 60 * 60;
+
+const templates = new Eta({
+  views: fileURLToPath(new URL('./views', import.meta.url)),
+  cache: true,
+  useWith: true,
+});
 
 function languageOf(request, reply) {
   const { lang } = request.query;
@@ -45,7 +50,7 @@ const queryWith = (query, changes) =>
 function page(name, data) {
   const { request } = this;
   const language = languageOf(request, this);
-  return this.view(name, {
+  const html = templates.render(name, {
     ...wordsIn(language),
     language,
     limits: { ...LIMITS, ...PORTAL_LIMITS },
@@ -62,6 +67,7 @@ function page(name, data) {
     problems: {},
     ...data,
   });
+  return this.type('text/html; charset=utf-8').send(html);
 }
 
 /** Shows a form again with its problems. */
@@ -74,12 +80,7 @@ function finish(path, done) {
   return this.redirect(done ? `${path}?done=${done}` : path, 303);
 }
 
-export async function installPages(app) {
-  await app.register(view, {
-    engine: { eta: new Eta({ useWith: true }) },
-    root: fileURLToPath(new URL('./views', import.meta.url)),
-    production: true,
-  });
+export function installPages(app) {
   for (const method of [page, refuseForm, finish]) {
     app.decorateReply(method.name, method);
   }

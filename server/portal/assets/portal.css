@@ -14,6 +14,7 @@
   color-scheme: light dark;
   --page: #f3f4f6;
   --card: #fff;
+  --sheet: #115e59;
   --line: #e5e7eb;
   --outline: #6b7280;
   --ink: #111827;
@@ -33,6 +34,7 @@
   :root {
     --page: #111827;
     --card: #1f2937;
+    --sheet: #134e4a;
     --line: #374151;
     --outline: #9ca3af;
     --ink: #f9fafb;
@@ -63,6 +65,7 @@ body {
     1rem/1.6 Sarabun,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 h1 {
   font-size: 1.5rem;
@@ -220,6 +223,9 @@ main,
 .lines > li {
   border-top: 1px solid var(--line);
   padding: 0.625rem 0;
+}
+.lines > li:last-child {
+  padding-bottom: 0;
 }
 .lines form {
   margin-top: 0.5rem;
@@ -423,14 +429,14 @@ button,
 .sheet {
   --link: #fff;
   --danger-ink: #fecaca;
-  background: #115e59;
+  background: var(--sheet);
   border-radius: 2rem 2rem 1rem 1rem;
   color: #fff;
   gap: 0.75rem;
   padding: 1.5rem;
 }
 .sheet button {
-  background: #fff;
-  color: #115e59;
+  background: #99f6e4;
+  color: #134e4a;
   margin-top: 0.5rem;
 }

@@ -70,7 +70,14 @@ export default async function personRoutes(app) {
       )),
       roles: SITE_ROLES,
       here: pathOf(id),
-      values: { siteId, role, revision, search, ...typed },
+      // After a search no site is ticked, so the old one is not granted by mistake.
+      values: {
+        siteId: search ? '' : siteId,
+        role,
+        revision,
+        search,
+        ...typed,
+      },
       ...data,
     });
   }

@@ -4,6 +4,10 @@ export default {
     'For staff of the bile duct cancer screening program',
   ],
   'signIn.code': ['รหัสยืนยัน (เฉพาะผู้ดูแลโครงการ)', 'Code (administrators only)'],
+  'signIn.refused': [
+    'โปรดตรวจอีเมลและรหัสผ่าน',
+    'Check the e-mail address and password.',
+  ],
   'signIn.apply': ['ยังไม่มีบัญชี? สมัครใช้งาน', 'No account yet? Apply'],
   'signIn.forgot': [
     'ลืมรหัสผ่าน? ขอลิงก์ตั้งรหัสผ่านใหม่จากผู้ดูแลโครงการ',

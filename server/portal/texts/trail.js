@@ -1,5 +1,6 @@
 const texts = {
   'trail.title': ['บันทึกการใช้งาน', 'Audit trail'],
+  'trail.menu': ['ประวัติ', 'Trail'],
   'trail.entries': ['สิ่งที่เกิดขึ้น', 'What was done'],
   'trail.about': [
     'ล่าสุดก่อน ตามเวลาประเทศไทย ไม่แสดงข้อมูลทางคลินิก',
