@@ -3,10 +3,10 @@ import { after, test } from 'node:test';
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../scripts/programs.js';
-import { DEMO_ACCOUNTS } from '../server/demo/accounts.js';
 import { seedDemo } from '../server/demo/seed.js';
 import { startTestServer } from '../server/tests/support/server.js';
 import { portalSteps } from './support/portal.js';
+import { tourPortal } from './support/portalTour.js';
 
 const server = await startTestServer();
 await seedDemo(server.database, server.files);
@@ -36,53 +36,34 @@ test('an applicant is approved, promoted, moved and withdrawn, and the trail say
   ]);
 });
 
-test('the pages pass axe and fit a small phone, in Thai light and English dark', async () => {
-  const { admin, rejected, pending, officer } = DEMO_ACCOUNTS;
-  const visits = [
-    [
-      rejected,
-      [
-        '/sign-in',
-        '/apply',
-        '/applied',
-        '/application',
-        '/application/again',
-        '/links/ended',
-      ],
-    ],
-    [
-      admin,
-      [
-        '/applications',
-        '/people',
-        `/people/${pending.id}`,
-        `/people/${officer.id}`,
-        '/sites',
-        '/sites/site-a',
-        '/trail',
-        '/password',
-      ],
-    ],
-  ];
-  for (const [account, paths] of visits) {
-    await portal.signIn(account);
-    for (const path of paths) {
-      for (const [lang, colorScheme] of [
-        ['th', 'light'],
-        ['en', 'dark'],
-      ]) {
-        await page.emulateMedia({ colorScheme });
-        const reply = await portal.open(path, { lang, record: '1' });
-        assert.ok(reply.status() < 500, path);
-        await page.evaluate(axe.source);
-        const found = await page.evaluate(async () => ({
-          faults: (await window.axe.run()).violations.map(
-            ({ id, nodes }) => `${id}: ${nodes[0].html}`,
-          ),
-          width: document.documentElement.scrollWidth,
-        }));
-        assert.deepEqual(found, { faults: [], width: 360 }, `${path} ${lang}`);
-      }
-    }
-  }
-});
+const LOOKS = [
+  ['th', 'light', 16],
+  ['en', 'dark', 24],
+];
+for (const [lang, colorScheme, textSize] of LOOKS) {
+  test(`every page passes axe and fits a small phone: ${lang}, ${colorScheme}, ${textSize} px text`, async () => {
+    await page.emulateMedia({ colorScheme });
+
+    await tourPortal({ page, portal, server, lang }, async name => {
+      await page.$eval(
+        'html',
+        ({ style }, size) => (style.fontSize = `${size}px`),
+        textSize,
+      );
+      await page.evaluate(axe.source);
+      const found = await page.evaluate(async () => ({
+        faults: (await window.axe.run()).violations.map(
+          ({ id, nodes }) => `${id}: ${nodes[0].html}`,
+        ),
+        width: document.documentElement.scrollWidth,
+        lang: document.documentElement.lang,
+        raw: document.body.innerText.match(/undefined|NaN|\{\w+\}/),
+      }));
+      assert.deepEqual(
+        found,
+        { faults: [], width: 360, lang, raw: null },
+        name,
+      );
+    });
+  });
+}

@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demo/accounts.js';
 import { runCommand, startDemo } from './support/command.js';
+import { visitorOf } from './support/portal.js';
 import { newParticipant } from './support/records.js';
 import { overTheWire } from './support/serveProcess.js';
 
@@ -34,6 +35,17 @@ test('the demo prints its addresses and accounts, and listens on 127.0.0.1 only'
   const neighbour = createServer().listen(new URL(demo.url).port, '127.0.0.2');
   await once(neighbour, 'listening');
   neighbour.close();
+});
+
+test("the demo's administrator needs the password, and no code", async () => {
+  const { email } = DEMO_ACCOUNTS.admin;
+  const visitor = visitorOf(overTheWire(demo.url));
+  const queueAfter = async password => {
+    await visitor.post('/portal/sign-in', { email, password });
+    return (await visitor.get('/portal/applications')).statusCode;
+  };
+  assert.equal(await queueAfter('wrong'), 303);
+  assert.equal(await queueAfter(DEMO_PASSWORD), 200);
 });
 
 test('a second demo on the same folder is refused, and the first goes on', async () => {

@@ -12,12 +12,24 @@ export async function freshCode(server, { id }) {
   });
 }
 
-/** Calls the portal in process, and keeps cookies as a browser does. */
-export function visitorOf(server) {
+/** Calls the portal from one address, and keeps cookies as a browser does. */
+export function visitorOf(server, remoteAddress) {
   const cookies = {};
-  async function send(method, url, options) {
-    const reply = await server.app.inject({ method, url, cookies, ...options });
-    for (const { name, value } of reply.cookies) cookies[name] = value;
+  async function send(method, url, { headers, ...options } = {}) {
+    const cookie = Object.entries(cookies)
+      .map(pair => pair.join('='))
+      .join('; ');
+    const reply = await server.app.inject({
+      method,
+      url,
+      remoteAddress,
+      headers: { cookie, ...headers },
+      ...options,
+    });
+    for (const line of [reply.headers['set-cookie'] ?? []].flat()) {
+      const [, name, value] = /^(.*?)=([^;]*)/.exec(line);
+      cookies[name] = value;
+    }
     return reply;
   }
   const get = url => send('GET', url);
@@ -33,10 +45,10 @@ export function visitorOf(server) {
     for (const [name, value] of Object.entries(fields))
       payload.append(name, value);
     for (const bytes of documents)
-      payload.append('documents', new Blob([bytes]), 'card.pdf');
+      payload.append('documents', new Blob([bytes]), bytes.name ?? 'card.pdf');
     return send('POST', `${url}?_csrf=${await token()}`, { payload });
   }
-  return { send, get, post, upload };
+  return { send, get, post, upload, token };
 }
 
 export async function signedInVisitor(server, account, fields) {
@@ -50,6 +62,25 @@ export async function signedInVisitor(server, account, fields) {
   });
   return visitor;
 }
+
+export const NEW_PASSWORD = {
+  password: 'another long one',
+  passwordAgain: 'another long one',
+};
+
+export const linkIn = text => /\/portal\/links\/[\w-]+/.exec(text)[0];
+
+/** The actions that a page of the trail lists, newest first. */
+export const actionsIn = ({ body }) =>
+  [...body.matchAll(/data-action="(\w+)"/g)].map(([, action]) => action);
+
+/** Sends a decision on the person as they now are, unless `fields` has a revision. */
+export const deciderFor =
+  (server, admin) =>
+  async ({ email }, name, fields) => {
+    const [{ id, revision }] = await server.rows('users', { email });
+    return admin.post(`/portal/people/${id}/${name}`, { revision, ...fields });
+  };
 
 export const applicationOf = (email, overrides) => ({
   email,

@@ -65,7 +65,8 @@ export async function addSiteWithOfficer(ownerUrl, siteId) {
 /** Fastify's `inject`, but over a real connection, so that `callerWith` works on a process. */
 export function overTheWire(origin, dispatcher) {
   async function inject({ method, url, query = {}, payload, headers }) {
-    const isJson = payload !== undefined && !(payload instanceof FormData);
+    const isJson =
+      typeof payload === 'object' && !(payload instanceof FormData);
     const encoded = isJson ? Response.json(payload) : new Response(payload);
     const address = new URL(url, origin);
     for (const pair of Object.entries(query)) address.searchParams.set(...pair);
@@ -79,7 +80,10 @@ export function overTheWire(origin, dispatcher) {
     const rawPayload = Buffer.from(await reply.arrayBuffer());
     return {
       statusCode: reply.status,
-      headers: Object.fromEntries(reply.headers),
+      headers: {
+        ...Object.fromEntries(reply.headers),
+        'set-cookie': reply.headers.getSetCookie(),
+      },
       rawPayload,
       body: rawPayload.toString(),
       json: () => JSON.parse(rawPayload),
@@ -92,6 +96,7 @@ export function overTheWire(origin, dispatcher) {
   });
 
   return {
+    app: { inject },
     nobody,
     /** The same signed-in user, calling this server. */
     withToken,
