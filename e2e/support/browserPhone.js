@@ -7,6 +7,7 @@ import { chromium } from 'playwright-core';
 import { i18n } from '../../app/src/i18n/index.js';
 import { findChromium } from '../../scripts/programs.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../server/demo/accounts.js';
+import { enlargeText } from './largeText.js';
 import { writeQrVideo } from './qrVideo.js';
 
 export const PIN = '246810';
@@ -24,6 +25,7 @@ export async function openBrowserPhone(
     viewport = { width: 360, height: 640 },
     timezone = 'Asia/Bangkok',
     scale = 1,
+    fontScale,
     camera,
   } = {},
 ) {
@@ -46,6 +48,7 @@ export async function openBrowserPhone(
     },
   );
   context.setDefaultTimeout(WAIT_MS);
+  if (fontScale) await context.addInitScript(enlargeText, fontScale);
   const [page] = context.pages();
   const pageErrors = [];
   context.on('weberror', failure => pageErrors.push(failure.error().stack));

@@ -14,6 +14,16 @@ export const PERSON = {
   phone: '0812345678',
 };
 
+/** Thirteen digits that end in the right check digit, and differ for each number. */
+export function madeUpNationalId(number) {
+  const digits = `9${String(number).padStart(11, '0')}`;
+  const sum = [...digits].reduce(
+    (total, digit, place) => total + digit * (13 - place),
+    0,
+  );
+  return digits + ((11 - (sum % 11)) % 10);
+}
+
 export const textField = (phone, field) => phone.field(`fields.label.${field}`);
 
 export const question = (phone, field) =>
@@ -66,6 +76,12 @@ export async function goHome(phone) {
   }
   await phone.field('home.search').fill('');
   await phone.button('home.scan').waitFor();
+}
+
+/** From Home. `title` is the key of an entry's text. */
+export async function openFromMenu(phone, title) {
+  await phone.tap('home.menu');
+  await phone.page.getByRole('dialog').getByText(phone.t(title)).click();
 }
 
 /** From Home to the detail. */

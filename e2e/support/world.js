@@ -1,17 +1,8 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { after, afterEach } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import demoRoutes from '../../server/demo/routes.js';
 import { seedRecords } from '../../server/demo/seed.js';
-import { startTestServer } from '../../server/tests/support/server.js';
+import { startAppServer } from './appServer.js';
 import { openBrowserPhone } from './browserPhone.js';
-
-const appFolder = resolve(
-  process.env.APP_BUILD ??
-    fileURLToPath(new URL('../../app/dist', import.meta.url)),
-);
 
 const openPhones = [];
 
@@ -29,18 +20,8 @@ afterEach(closePhones);
 after(closePhones);
 
 /** The real server with the demo's accounts and records, and phones that run the app's browser build. */
-export async function startWorld({ extend, ...options } = {}) {
-  assert.ok(
-    existsSync(resolve(appFolder, 'index.html')),
-    `No app is built in ${appFolder}. Run: npm run build:web --prefix app`,
-  );
-  const server = await startTestServer({
-    ...options,
-    async extend(app) {
-      await extend?.(app);
-      app.register(demoRoutes, { appFolder });
-    },
-  });
+export async function startWorld(options) {
+  const server = await startAppServer(options);
   await seedRecords(server.database);
 
   return {
