@@ -23,10 +23,15 @@ export async function readPage(query, table, column, after) {
   return pageOf(rows, row => row.id);
 }
 
-/** Each typed word must be in one of the columns. No sign is a wildcard. */
-export function matching(typed, ...columns) {
-  const text = sql`lower(concat_ws(' ', ${sql.join(columns.map(sql.ref))}))`;
-  const words = cleanLine(typed).split(' ').filter(Boolean);
-  return row =>
-    row.and(words.map(word => sql`strpos(${text}, lower(${word})) > 0`));
+/** Each typed word must be in the row's search text. No sign is a wildcard. */
+export function matching(typed, table) {
+  const text = sql.ref(`${table}.searchText`);
+  const line = cleanLine(typed);
+  if (!line) return sql`true`;
+  const conditions = [
+    ...line.split(' ').map(word => sql`strpos(${text}, lower(${word})) > 0`),
+    // This one follows from the others, and lets the index be used.
+    sql`pieces_of(${text}) @> pieces_of(lower(${line}))`,
+  ];
+  return sql.join(conditions, sql` and `);
 }

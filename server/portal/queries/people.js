@@ -30,7 +30,7 @@ export const personWith = (tx, column, value) =>
 export const searchPeople = (tx, { search, status: wanted, after }) =>
   readPage(
     people(tx)
-      .where(matching(search, 'displayName', 'email', 'sites.name'))
+      .where(matching(search, 'users'))
       .$if(Boolean(wanted), list => list.where('approvalStatus', '=', wanted)),
     'users',
     'displayName',

@@ -6,10 +6,7 @@ export const siteWith = (tx, id) =>
 
 export const searchSites = (tx, { search, after }) =>
   readPage(
-    tx
-      .selectFrom('sites')
-      .selectAll()
-      .where(matching(search, 'name', 'province')),
+    tx.selectFrom('sites').selectAll().where(matching(search, 'sites')),
     'sites',
     'name',
     after,
