@@ -1,9 +1,9 @@
 -- Thai has no spaces between words, so a search looks for text anywhere in a name, and an index
--- of three-letter pieces finds it. pg_trgm would skip Thai letters in some locales.
+-- of two-letter pieces finds it. pg_trgm would skip Thai letters in some locales.
 -- The cost makes the planner try cheaper conditions first.
 create function pieces_of(words text) returns text[] language sql immutable cost 1000
 return array(
-  select piece from generate_series(1, length(words) - 2) as place, substr(words, place, 3) as piece
+  select piece from generate_series(1, length(words) - 1) as place, substr(words, place, 2) as piece
   where strpos(piece, ' ') = 0
 );
 
@@ -36,3 +36,7 @@ update users set search_text = default;
 
 create index on sites using gin (pieces_of(search_text)) with (fastupdate = off);
 create index on users using gin (pieces_of(search_text)) with (fastupdate = off);
+
+-- The trail of one site or person, narrowed to one action. A new record pays for neither.
+create index on audit_trail (site_id, action, at, id) where action <> 'record_created';
+create index on audit_trail (actor_id, action, at, id) where action <> 'record_created';

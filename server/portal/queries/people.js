@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { matching, readPage } from './lists.js';
 
 // Withdrawn is a rejected account that once had access.
+// The offset keeps this one lookup a row; without it, every site's staff is read first.
 const status = sql`case when approval_status = 'rejected' and (role = 'administrator'
-  or exists (select from site_staff where user_id = users.id))
+  or exists (select from site_staff where user_id = users.id offset 0))
   then 'withdrawn' else approval_status end`;
 
 const people = tx =>
