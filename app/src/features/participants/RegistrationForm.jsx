@@ -23,6 +23,7 @@ import { useWords } from '../../utils/useWords.js';
 import { BirthDateEcho } from './BirthDateEcho.jsx';
 import { PersonStrip } from './PersonStrip.jsx';
 import { PlaceFields } from './PlaceFields.jsx';
+import { useNextKey } from './useNextKey.js';
 import { useRegistration } from './useRegistration.js';
 
 const DIGITS = { inputMode: 'numeric' };
@@ -65,6 +66,7 @@ export function RegistrationForm({ formKey, form, person }) {
   const registration = useRegistration(formKey, form);
   const { anchor, change, idHolder, known } = registration;
   const { texts, problems } = form;
+  const nextKey = useNextKey();
   const [asksNationalId, setAsksNationalId] = useState(form.isNew);
 
   const common = field => ({
@@ -76,6 +78,7 @@ export function RegistrationForm({ formKey, form, person }) {
     <View {...anchor(field)} style={tw`gap-1`}>
       <TextField
         {...common(field)}
+        {...nextKey(field)}
         value={texts[field]}
         onChangeText={text => change({ [field]: text })}
         {...input}
