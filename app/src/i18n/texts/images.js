@@ -28,8 +28,6 @@ export default {
     deleteQuestion: 'ลบภาพนี้หรือไม่',
     deleteText: 'ลบแล้วกู้คืนไม่ได้',
     deleteConfirm: 'ลบ',
-    leaveQuestion: 'ออกโดยไม่บันทึกหรือไม่',
-    leave: 'ออกโดยไม่บันทึก',
     error: {
       not_a_picture: 'ไฟล์นี้ไม่ใช่ภาพ หรือไฟล์ไม่สมบูรณ์ โปรดเลือกภาพอื่น',
       picture_too_large: 'ภาพใหญ่เกินไป ใช้ได้ไม่เกิน 50 MB และ 65 ล้านพิกเซล',
@@ -68,8 +66,6 @@ export default {
     deleteQuestion: 'Delete this image?',
     deleteText: 'This cannot be undone.',
     deleteConfirm: 'Delete',
-    leaveQuestion: 'Leave without saving?',
-    leave: 'Leave',
     error: {
       not_a_picture:
         'This file is not a picture, or it is cut off. Pick another.',
