@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { madeUpParticipant } from '../server/demo/madeUpRecords.js';
 import {
   fillRegistration,
   goHome,
@@ -9,6 +10,7 @@ import {
   register,
   textField,
 } from './support/capture.js';
+import { readyPhone } from './support/sync.js';
 import { startWorld } from './support/world.js';
 
 const world = await startWorld();
@@ -21,6 +23,10 @@ test('check 3: offline registration', async () => {
   await phone.see('home.pending', { count: 0 });
 
   await phone.tap('home.newParticipant');
+  await textField(phone, 'firstName').press('Enter');
+  await textField(phone, 'lastName')
+    .and(phone.page.locator(':focus'))
+    .waitFor();
   await fillRegistration(phone);
   await phone.checkAccessibility();
   // Three taps before the screen can answer the first.
@@ -72,4 +78,25 @@ test('text as people type it is found again, and a known national ID offers its 
   await phone.tap('common.save');
   await phone.tap('participants.openRecord');
   await phone.page.getByText(/^90001 · Age/).waitFor();
+});
+
+test('scrolling a long list reaches its last person', async () => {
+  const colleague = await world.server.as('officer2');
+  for (let number = 97001; number <= 97070; number++) {
+    const name = { firstName: 'แถวยาว', lastName: String(number) };
+    await colleague.store(
+      'participant',
+      madeUpParticipant(colleague, number, name),
+    );
+  }
+  const phone = await readyPhone(world);
+  await phone.field('home.search').fill('แถวยาว');
+  await phone.page.getByText('97001 ·').hover();
+  const last = phone.page.getByText('97070 ·');
+  for (let turn = 0; turn < 200 && !(await last.count()); turn++) {
+    await phone.page.mouse.wheel(0, 600);
+    await phone.page.waitForTimeout(50);
+  }
+  await last.click();
+  await onDetail(phone);
 });

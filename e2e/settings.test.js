@@ -1,25 +1,20 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { openFromMenu, phoneAtHome } from './support/capture.js';
 import { startWorld } from './support/world.js';
 
 let world;
 before(async () => (world = await startWorld()));
 after(() => world.close());
 
-async function openFromMenu(title) {
-  const phone = await world.newPhone();
-  await phone.signIn();
-  await phone.tap('common.back');
-  await phone.tap('home.menu');
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('button', { name: phone.t(title) })
-    .click();
+async function phoneAt(title) {
+  const phone = await phoneAtHome(world);
+  await openFromMenu(phone, title);
   return phone;
 }
 
 test('check 12: donate offline', async () => {
-  const phone = await openFromMenu('donate.title');
+  const phone = await phoneAt('donate.title');
   await phone.page.evaluate(() => {
     window.opened = [];
     window.open = address => window.opened.push(address);
@@ -28,10 +23,18 @@ test('check 12: donate offline', async () => {
   await phone.page.getByText('Connect to the internet to donate').waitFor();
   await phone.tap('donate.open');
   assert.deepEqual(await phone.page.evaluate(() => window.opened), []);
+
+  await phone.goOnline();
+  await phone.page.getByRole('alert').waitFor({ state: 'detached' });
+  await phone.tap('donate.open');
+  assert.match(
+    await phone.page.evaluate(() => window.opened.join(' ')),
+    /^https:\/\/\S+$/,
+  );
 });
 
 test('a new PIN holds, and the language outlives sign-out and a restart', async () => {
-  const phone = await openFromMenu('settings.title');
+  const phone = await phoneAt('settings.title');
   await phone.page.getByRole('button', { name: 'Change PIN' }).click();
   await phone.typePin('settings.currentPin', '246810');
   await phone.choosePin('135790');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { ALLOWANCES } from '../server/accounts/throttle.js';
 import { register } from './support/capture.js';
 import { startWorld } from './support/world.js';
 
@@ -44,4 +45,16 @@ test('a user of another site is told of unsent work, and may leave it be', async
   await phone.tap('auth.keepWork');
   await phone.unlock();
   await phone.page.getByText('90001').first().waitFor();
+});
+
+test('after too many wrong passwords, the app says to wait', async () => {
+  const account = await world.server.addAccount('site-a', 'officer');
+  const phone = await world.newPhone({ language: 'th' });
+  for (let tries = 0; tries <= ALLOWANCES.source.tries; tries++) {
+    const answered = phone.page.waitForResponse('**/auth/login');
+    await phone.submitPassword(account, 'not the password');
+    await answered;
+    await phone.page.getByRole('alert').waitFor();
+  }
+  await phone.see('auth.tooManyTries');
 });

@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { tour } from './support/tour.js';
+import { startWorld } from './support/world.js';
+
+const world = await startWorld();
+after(world.close);
+
+const LEAST_ROOM = 240;
+const RAW_CODE =
+  /\b[a-z]+(\.[a-z]\w+)+\b|\b[a-z]+_[a-z_]+\b|\{\{|undefined|NaN/g;
+
+/** Runs in the page. `room` is the height of the largest part that scrolls. */
+function measure() {
+  const shown = [...document.querySelectorAll('#root *')].filter(
+    node => node.checkVisibility() && !node.closest('[inert]'),
+  );
+  const texts = shown.filter(node =>
+    node.matches('[dir][style*="Sarabun"]:not(input, textarea)'),
+  );
+  const isCut = node =>
+    node.scrollWidth > node.clientWidth + 1 ||
+    node.scrollHeight > node.clientHeight + 1 ||
+    node.getBoundingClientRect().right > innerWidth + 1;
+  const scrolling = shown.filter(
+    node => getComputedStyle(node).overflowY === 'auto',
+  );
+  return {
+    words: texts.map(node => node.innerText).join('\n'),
+    cut: texts.filter(isCut).map(node => node.innerText),
+    room: Math.max(0, ...scrolling.map(node => node.clientHeight)),
+  };
+}
+
+async function checkLayout(phone, name) {
+  const { words, cut, room } = await phone.page.evaluate(measure);
+  assert.ok(words, name);
+  assert.deepEqual(words.replace(/\S+@\S+/g, '').match(RAW_CODE), null, name);
+  assert.deepEqual(cut, [], `${name} cuts text`);
+  // The notice of a failed save takes the form's room on purpose.
+  if (name !== 'failed-save')
+    assert.ok(room >= LEAST_ROOM, `${name} leaves ${room}`);
+}
+
+test('in Thai at twice the text size, no screen cuts text, shows a code or crowds out its content', async () => {
+  const phone = await world.newPhone({ language: 'th', fontScale: 2 });
+  await tour(world.server, phone, 91000, name => checkLayout(phone, name));
+});
+
+test('in English and the dark, every screen passes axe', async () => {
+  const phone = await world.newPhone({ dark: true });
+  await tour(world.server, phone, 92000, async name => {
+    await checkLayout(phone, name);
+    await phone.checkAccessibility();
+  });
+});
