@@ -11,6 +11,7 @@ export { FeedbackHost } from './FeedbackHost.jsx';
 export { Field } from './Field.jsx';
 export { Icon, IconDisc } from './Icon.jsx';
 export { ListRow } from './ListRow.jsx';
+export { PendingScreen } from './PendingScreen.jsx';
 export { Pill } from './Pill.jsx';
 export { Screen } from './Screen.jsx';
 export { SearchSheet, Sheet } from './Sheet.jsx';

@@ -8,7 +8,7 @@ import {
   Banner,
   Button,
   EmptyState,
-  Loading,
+  PendingScreen,
   Screen,
   Text,
 } from '../../components/index.js';
@@ -65,17 +65,7 @@ export default function ImagesScreen({ navigation, route: { params } }) {
     }
   });
 
-  if (!data) {
-    return (
-      <Screen>
-        {error ? (
-          <Banner tone="danger" text={t('common.failed')} />
-        ) : (
-          <Loading />
-        )}
-      </Screen>
-    );
-  }
+  if (!data) return <PendingScreen error={error} />;
   const { person, images, examDate, isLowOnSpace } = data;
   const isFull = images.length >= LIMITS.imagesPerVisit;
 

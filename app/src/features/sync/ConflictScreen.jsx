@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import {
-  Banner,
   Button,
   EmptyState,
-  Loading,
+  PendingScreen,
   Screen,
 } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
@@ -38,17 +37,7 @@ export default function ConflictScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  if (!data) {
-    return (
-      <Screen>
-        {error ? (
-          <Banner tone="danger" text={t('common.failed')} />
-        ) : (
-          <Loading />
-        )}
-      </Screen>
-    );
-  }
+  if (!data) return <PendingScreen error={error} />;
   const { problem, left } = data;
   if (!problem) {
     return (

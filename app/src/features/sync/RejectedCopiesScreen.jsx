@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { formatInstant } from '../../../../protocol/dates.js';
 import {
-  Banner,
   EmptyState,
-  Loading,
+  PendingScreen,
   Screen,
   Text,
 } from '../../components/index.js';
@@ -31,17 +30,7 @@ export function RejectedCopiesScreen({ navigation }) {
     phone => phone.problems.rejectedCopies(limit),
     [limit],
   );
-  if (!copies) {
-    return (
-      <Screen>
-        {error ? (
-          <Banner tone="danger" text={t('common.failed')} />
-        ) : (
-          <Loading />
-        )}
-      </Screen>
-    );
-  }
+  if (!copies) return <PendingScreen error={error} />;
   const row = ({ item: copy }) => (
     <RecordRow
       person={copy.person}
