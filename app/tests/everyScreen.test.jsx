@@ -38,6 +38,8 @@ jest.mock('../src/api/client.js', () => {
 });
 
 const SLOW = { timeout: 30000 };
+// The database answers between the test's steps, and Redux times its own development checks.
+const ABOUT_TIMING = /not wrapped in act|InvariantMiddleware took/;
 const PERSON = {
   nationalId: '1101700230708',
   firstName: 'บุญมี',
@@ -153,8 +155,7 @@ onEachSystem(() => {
     const complaints = [];
     for (const level of ['error', 'warn']) {
       jest.spyOn(console, level).mockImplementation(message => {
-        // The database answers in its own time, between the test's steps.
-        if (!/not wrapped in act/.test(message)) complaints.push(message);
+        if (!ABOUT_TIMING.test(message)) complaints.push(message);
       });
     }
     render(<Root />);
