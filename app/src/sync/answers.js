@@ -7,10 +7,11 @@ import { isAncestor, saysTheSame } from './compare.js';
 /** The server now holds `stored`, which says what was sent. */
 export function delivered(entry, stored) {
   const { type, data, unsent } = entry;
-  const newer =
-    unsent.serverCopy?.version > stored.version ? unsent.serverCopy : null;
+  // A download may have skipped this very version, with the fields that the server sets.
+  const skipped =
+    unsent.serverCopy?.version >= stored.version ? unsent.serverCopy : null;
   if (!unsent.editedSinceSent) {
-    return clean(type, newer ?? stored);
+    return clean(type, skipped ?? stored);
   }
   // The later edit follows on the returned version, so a phone never conflicts with itself.
   return withUnsent(
@@ -18,7 +19,7 @@ export function delivered(entry, stored) {
     {
       sent: null,
       problem: null,
-      serverCopy: newer,
+      serverCopy: skipped,
       reopen: unsent.sent.reopen ? null : unsent.reopen,
     },
   );

@@ -37,4 +37,16 @@ export const RARE_HISTORIES = {
     ],
     4,
   ],
+  'a download skips the version that an unanswered change made': [
+    [
+      step(0, 'register', 53, 37),
+      step(0, 'addForm', 2, 7),
+      step(0, 'bothWays'),
+      step(2, 'bothWays'),
+      step(2, 'editForm', 53, 34),
+      step(2, 'upload', 36, 21, 'killApp'),
+      step(2, 'download', 43, 8),
+    ],
+    5,
+  ],
 };
