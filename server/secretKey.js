@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { v5 as uuidOfName } from 'uuid';
 
 /** A key for one purpose, in hex. */
 export const deriveKey = (secretKey, purpose) =>
@@ -6,6 +7,16 @@ export const deriveKey = (secretKey, purpose) =>
 
 export const siteKeyOf = (secretKey, siteId) =>
   deriveKey(secretKey, `site:${siteId}`);
+
+/**
+ * The same names always give the same ID. So a site or an account that a restore lost gets its ID
+ * back when it is added again, and the records on the phones still fit.
+ */
+export const lastingId = (secretKey, ...names) =>
+  uuidOfName(
+    deriveKey(secretKey, JSON.stringify(['id', ...names])),
+    uuidOfName.URL,
+  );
 
 /** Under another key, no stored phone number would open and no national ID would match. */
 export async function pinSecretKey(database, secretKey) {

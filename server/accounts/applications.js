@@ -1,4 +1,5 @@
 import { audit } from '../audit.js';
+import { lastingId } from '../secretKey.js';
 import { userByEmail } from './signIn.js';
 import { lockUser, updateUser } from './users.js';
 
@@ -36,12 +37,14 @@ export async function addApplication(tx, userId, form, now) {
  * Makes a pending account with no site; the site asked for stays on the application.
  * Answers false, and changes nothing, when the address already has an account.
  */
-export async function applyAsNewcomer(tx, form, passwordHash, now) {
+export async function applyAsNewcomer(app, tx, form, passwordHash) {
   const { email, displayName } = form;
+  const id = lastingId(app.secretKey, 'user', email);
+  const now = app.now();
   const user = await tx
     .insertInto('users')
-    .values({ email, displayName, passwordHash, appliedAt: now })
-    .onConflict(conflict => conflict.column('email').doNothing())
+    .values({ id, email, displayName, passwordHash, appliedAt: now })
+    .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   if (user) {

@@ -4,6 +4,9 @@ import { isPasswordOf } from './passwords.js';
 import { networkOf, spendPasswordTry } from './throttle.js';
 import { inTurn } from './turns.js';
 
+// Someone who waits for an administrator and keeps trying their right password is not guessing.
+const NOT_A_GUESS = ['not_approved', 'records_lost'];
+
 export const wrongCredentials = () =>
   new Refusal(
     401,
@@ -40,8 +43,7 @@ async function checkPassword(app, attempt, admit) {
         details: { reason: result.trailReason ?? result.code },
       });
     }
-    // Someone who waits for approval and keeps trying is not guessing.
-    if (!isRefused || result.code === 'not_approved') await forgive(tx);
+    if (!isRefused || NOT_A_GUESS.includes(result.code)) await forgive(tx);
     return result;
   });
   if (answer instanceof Refusal) throw answer;

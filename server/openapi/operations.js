@@ -37,6 +37,7 @@ export const OPERATIONS = {
     errors: {
       401: ['invalid_credentials'],
       403: ['not_approved'],
+      409: ['site_lost', 'records_lost'],
       429: ['too_many_tries'],
     },
   },

@@ -3,7 +3,7 @@ import { SITE_ROLES } from '../../protocol/access.js';
 import { email, key, line, note, uuid } from '../../protocol/fields.js';
 import { LIMITS } from '../../protocol/limits.js';
 import { readWith } from '../../protocol/problems.js';
-import { cleanEmail } from '../../protocol/text.js';
+import { cleanEmail, cleanLine } from '../../protocol/text.js';
 import { PROFESSIONS } from '../accounts/applications.js';
 import { notFound } from '../http/errors.js';
 
@@ -17,6 +17,7 @@ const FEWEST_PASSWORD_CHARACTERS = 5;
 
 /** A browser sends a choice that was not made as an empty text. */
 const chosen = schema => z.string().min(1, 'required').pipe(schema);
+export const blankOr = schema => z.literal('').or(schema).default('');
 const count = z
   .string()
   .regex(/^\d{1,9}$/)
@@ -59,6 +60,7 @@ export const DECISION_FORMS = {
 export const siteForm = z.object({
   name: line(),
   province: line(),
+  formerId: z.string().overwrite(cleanLine).pipe(blankOr(uuid)).default(''),
   revision: count.optional(),
 });
 
@@ -67,7 +69,6 @@ export const searchQuery = z.looseObject({
   search: searchText,
   after: key.optional(),
 });
-export const blankOr = schema => z.literal('').or(schema).default('');
 
 const isGuessable = (text, address) =>
   new Set(text).size < FEWEST_PASSWORD_CHARACTERS ||

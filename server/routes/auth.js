@@ -1,5 +1,6 @@
 import { may } from '../../protocol/access.js';
 import { loginRequest, sessionQuery } from '../../protocol/requestSchemas.js';
+import { guardOnlyCopy } from '../accounts/onlyCopy.js';
 import {
   endPhoneSession,
   noteUnsent,
@@ -41,11 +42,14 @@ export default async function authRoutes(app) {
   app.post(
     '/auth/login',
     { config: { access: 'visit' }, schema: { body: loginRequest } },
-    ({ body, ip }) =>
-      withPassword(app, { ...body, address: ip }, async (tx, user) => {
+    async ({ body, ip }) => {
+      const refusalToWipe = await guardOnlyCopy(database, body.holds);
+      return withPassword(app, { ...body, address: ip }, async (tx, user) => {
         // An administrator's password is not confirmed here, where no TOTP code is asked.
         if (user.role === 'administrator') return wrongCredentials();
         if (!may(user, 'useRecords')) return notApproved();
+        const refusal = refusalToWipe(user);
+        if (refusal) return refusal;
 
         const now = app.now();
         const { token, expiresAt } = await startPhoneSession(
@@ -65,7 +69,8 @@ export default async function authRoutes(app) {
           siteKey: siteKeyOf(app.secretKey, user.siteId),
           ...(await describeSession(tx, user, expiresAt, now)),
         };
-      }),
+      });
+    },
   );
 
   app.get(

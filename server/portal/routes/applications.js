@@ -94,7 +94,7 @@ export default async function applicationRoutes(app) {
         const passwordHash = await hashPassword(password);
         return {
           kept: await asAccounts(tx =>
-            applyAsNewcomer(tx, form, passwordHash, app.now()),
+            applyAsNewcomer(app, tx, form, passwordHash),
           ),
         };
       },

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { readWith } from '../../../protocol/problems.js';
 import { audit } from '../../audit.js';
 import { notFound } from '../../http/errors.js';
+import { lastingId } from '../../secretKey.js';
 import { keyIn, searchQuery, siteForm } from '../forms.js';
 import { needs } from '../needs.js';
 import { staffOf } from '../queries/people.js';
@@ -13,14 +14,24 @@ async function existingSite(tx, id) {
   return site;
 }
 
+/** Undefined, for a random ID, when a site that once had this name still has its ID. */
+async function idOfNewSite(tx, secretKey, { formerId, name, province }) {
+  if (formerId) return formerId;
+  const id = lastingId(secretKey, 'site', name, province);
+  return (await siteWith(tx, id)) ? undefined : id;
+}
+
 /** Adds a site, or changes the one with this ID. Answers {id}, {stale} or {problems}. */
-async function saveSite(tx, actorId, id, { revision, name, province }) {
+async function saveSite(tx, { secretKey, actorId }, id, form) {
+  const { revision, name, province, formerId } = form;
   // One edit of the list at a time, so that a double click adds no twin.
   await sql`select pg_advisory_xact_lock(hashtext('cca-capture sites'))`.execute(
     tx,
   );
   if (id && (await existingSite(tx, id)).revision !== revision)
     return { stale: true };
+  if (formerId && (await siteWith(tx, formerId)))
+    return { problems: { formerId: 'site_not_lost' } };
   const twin = await tx
     .selectFrom('sites')
     .select('id')
@@ -31,7 +42,9 @@ async function saveSite(tx, actorId, id, { revision, name, province }) {
 
   const write = id
     ? tx.updateTable('sites').set({ name, province }).where('id', '=', id)
-    : tx.insertInto('sites').values({ name, province });
+    : tx
+        .insertInto('sites')
+        .values({ id: await idOfNewSite(tx, secretKey, form), name, province });
   const saved = await write.returning('id').executeTakeFirstOrThrow();
   await audit(tx, {
     action: id ? 'site_changed' : 'site_added',
@@ -59,7 +72,14 @@ export default async function siteRoutes(app) {
     const { value: form, problems } = readWith(siteForm, values);
     const result = problems
       ? { problems }
-      : await asAccounts(tx => saveSite(tx, user.id, id, form));
+      : await asAccounts(tx =>
+          saveSite(
+            tx,
+            { secretKey: app.secretKey, actorId: user.id },
+            id,
+            form,
+          ),
+        );
     if (result.stale)
       return show(reply.code(409), id, { alert: ['site.stale', form] });
     if (result.problems)

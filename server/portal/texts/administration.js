@@ -97,6 +97,12 @@ export default {
   'site.add': ['เพิ่มหน่วยบริการ', 'Add a site'],
   'site.addAnother': ['เพิ่มหน่วยบริการอีกแห่ง', 'Add another site'],
   'site.save': ['บันทึกหน่วยบริการ', 'Save site'],
+  'site.lost': ['หน่วยนี้หายไปจากการกู้คืนข้อมูล', 'This site was lost in a restore'],
+  'field.formerId': ['รหัสเดิมของหน่วยบริการ', 'The site’s former ID'],
+  'hint.formerId': [
+    'โทรศัพท์ของหน่วยจะแสดงรหัสนี้เมื่อมีผู้พยายามเข้าสู่ระบบ ไม่ต้องกรอกหากชื่อและจังหวัดตรงกับที่เพิ่มไว้ครั้งแรก',
+    'A phone of the site shows it when someone tries to sign in. It is not needed if the name and province are as they were first added.',
+  ],
   'site.trail': ['ดูบันทึกของหน่วยนี้', 'See this site’s trail'],
   'site.stale': [
     'ยังไม่ได้บันทึก “{name}, {province}” เพราะมีผู้แก้ไขหน่วยนี้หลังจากคุณเปิดหน้า ด้านล่างคือข้อมูลล่าสุด',
@@ -114,6 +120,14 @@ export default {
   'problem.site_exists': [
     'มีหน่วยบริการชื่อนี้ในจังหวัดนี้แล้ว',
     'This province already has a site of this name.',
+  ],
+  'problem.site_not_lost': [
+    'มีหน่วยบริการที่ใช้รหัสนี้อยู่แล้ว',
+    'A site already has this ID.',
+  ],
+  'problem.formerId.invalid': [
+    'พิมพ์ให้ครบ 36 ตัวอักษร รวมขีด ตามที่โทรศัพท์แสดง',
+    'Type all 36 characters, with the dashes, as the phone shows them.',
   ],
   'problem.unsent_unseen': [
     'โทรศัพท์ของบุคคลนี้มีงานที่ยังไม่ส่ง โปรดให้ส่งก่อน หรือทำเครื่องหมายเพื่อยืนยันการย้าย',

@@ -90,6 +90,10 @@ const texts = {
   'reason.wrong_code': ['รหัสผ่านถูก แต่รหัสยืนยันผิด', 'Right password, wrong code'],
   'reason.too_many_tries': ['รหัสยืนยันผิดหลายครั้ง', 'Too many wrong codes'],
   'reason.not_approved': ['ไม่ได้รับอนุมัติ', 'Not approved'],
+  'reason.records_lost': [
+    'โทรศัพท์มีข้อมูลของหน่วยอื่นที่หายไปจากเซิร์ฟเวอร์',
+    'The phone holds another site’s records that the server lost',
+  ],
   'reason.stale_version': ['มีผู้อื่นแก้ไขก่อน', 'Someone else changed it first'],
   'reason.duplicate_program_id': [
     'รหัสผู้เข้าร่วมซ้ำ',
