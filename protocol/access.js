@@ -15,7 +15,7 @@ export const ACCESS = {
 };
 
 /** A pending, rejected or withdrawn account is an applicant, whatever role it holds. */
-export function standingOf(user) {
+function standingOf(user) {
   if (!user) return 'stranger';
   return user.approvalStatus === 'approved' ? user.role : 'applicant';
 }

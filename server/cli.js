@@ -5,7 +5,6 @@ const USAGE = `Usage:
   cca-capture admin add EMAIL   Print a one-time link that sets up or resets an administrator
   cca-capture admin remove EMAIL
                                 End an administrator's access
-  cca-capture admin remove EMAIL  End an administrator's access
   cca-capture restored          After a restore from a backup, end all sessions and links
 
 Settings come from the environment. The demo reads PORT and DATA_DIR. The others need

@@ -1,8 +1,7 @@
 import { audit } from '../audit.js';
 import { issueLink } from './passwordLinks.js';
-import { userByEmail } from './signIn.js';
 import { sealTotpSecret } from './totp.js';
-import { updateUser } from './users.js';
+import { updateUser, userByEmail } from './users.js';
 
 // These run as the database's owner: the role that serves requests cannot make an administrator.
 

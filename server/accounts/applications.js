@@ -1,7 +1,6 @@
 import { audit } from '../audit.js';
 import { lastingId } from '../secretKey.js';
-import { userByEmail } from './signIn.js';
-import { lockUser, updateUser } from './users.js';
+import { lockUser, updateUser, userByEmail } from './users.js';
 
 export const PROFESSIONS = ['sonographer', 'nurse', 'doctor'];
 

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../protocol/dates.js';
 import { LIMITS } from '../../protocol/limits.js';
+import { later } from './time.js';
 import { hashToken, newToken } from './tokens.js';
 import { reportUnsent } from './unsentWork.js';
 import { CALLER_COLUMNS } from './users.js';
@@ -20,7 +21,7 @@ export async function startPhoneSession(
     .execute();
 
   const token = newToken();
-  const expiresAt = new Date(now.getTime() + LIMITS.sessionDays * DAY_MS);
+  const expiresAt = later(now, LIMITS.sessionDays * DAY_MS);
   await tx
     .insertInto('phoneSessions')
     .values({
@@ -72,5 +73,10 @@ export const phonesOf = (tx, userId, now) =>
     .orderBy('lastContactAt', 'desc')
     .execute();
 
-export const endPhoneSession = (tx, sessionId) =>
-  tx.deleteFrom('phoneSessions').where('id', '=', sessionId).execute();
+/** Answers the phone's name, or undefined if this user had no such session. */
+export const endPhoneSession = (tx, userId, id) =>
+  tx
+    .deleteFrom('phoneSessions')
+    .where(row => row.and({ userId, id }))
+    .returning('deviceName')
+    .executeTakeFirst();

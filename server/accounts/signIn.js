@@ -1,8 +1,10 @@
 import { audit } from '../audit.js';
 import { Refusal } from '../http/errors.js';
 import { isPasswordOf } from './passwords.js';
-import { networkOf, spendPasswordTry } from './throttle.js';
+import { spendPasswordTry } from './passwordTries.js';
+import { networkOf } from './throttle.js';
 import { inTurn } from './turns.js';
+import { userByEmail } from './users.js';
 
 // Someone who waits for an administrator and keeps trying their right password is not guessing.
 const NOT_A_GUESS = ['not_approved', 'records_lost'];
@@ -13,9 +15,6 @@ export const wrongCredentials = () =>
     'invalid_credentials',
     'The e-mail address or the password is wrong.',
   );
-
-export const userByEmail = (tx, email) =>
-  tx.selectFrom('users').selectAll().where('email', '=', email);
 
 async function checkPassword(app, attempt, admit) {
   const { asAccounts } = app.database;

@@ -16,7 +16,6 @@ export const ALLOWANCES = {
   form: { tries: 600, windowMs: HOUR_MS },
   application: { tries: 200, windowMs: DAY_MS },
 };
-const KNOWN_FOR_MS = 180 * DAY_MS;
 
 /** One IPv6 subscriber holds a whole /64, so that is what counts as an address. */
 export function networkOf(address) {
@@ -50,16 +49,22 @@ export async function countTry(tx, counters, now) {
   }
 }
 
+export const uncountTry = (tx, { key }) =>
+  sql`update attempts set count = greatest(count - 1, 0) where key = ${key}`.execute(
+    tx,
+  );
+
 export const clearCounter = (tx, { key }) =>
   tx.deleteFrom('attempts').where('key', '=', key).execute();
 
-const sweep = (tx, table, now) =>
+/** Removes a few expired rows at each use, so no job has to. */
+export const sweep = (tx, table, now) =>
   sql`delete from ${sql.table(table)} where key in (
     select key from ${sql.table(table)} where expires_at <= ${now}
     limit 20 for update skip locked)`.execute(tx);
 
 /** Commits before the try is judged, so that tries made at once cannot slip through. */
-async function spend(app, counters) {
+export async function spend(app, counters) {
   const now = app.now();
   const refusal = await app.database.asAccounts(async tx => {
     const full = await countTry(tx, counters, now);
@@ -71,65 +76,3 @@ async function spend(app, counters) {
 
 export const spendFromAddress = (app, kind, address) =>
   spend(app, [counterFor(app, kind, networkOf(address))]);
-
-const sourcesOf = (app, { email, address, deviceId }) => ({
-  byDevice: deviceId && counterFor(app, 'source', email, 'device', deviceId),
-  byAddress: counterFor(app, 'source', email, 'address', networkOf(address)),
-});
-
-/** From now on, strangers' wrong passwords cannot shut this address or phone out of the account. */
-export async function rememberSource(app, tx, attempt) {
-  const now = app.now();
-  const expiresAt = later(now, KNOWN_FOR_MS);
-  const sources = Object.values(sourcesOf(app, attempt)).filter(Boolean);
-  for (const source of sources) await clearCounter(tx, source);
-  await tx
-    .insertInto('knownSources')
-    .values(sources.map(({ key }) => ({ key, expiresAt })))
-    .onConflict(conflict => conflict.column('key').doUpdateSet({ expiresAt }))
-    .execute();
-  await sweep(tx, 'known_sources', now);
-}
-
-/**
- * Counts a password try, or throws 429. It never looks at the users, so an address with no
- * account is treated like any other. Call `forgive` when the password proves right.
- */
-export async function spendPasswordTry(app, attempt) {
-  const { byDevice, byAddress } = sourcesOf(app, attempt);
-  const sources = [byDevice, byAddress].filter(Boolean);
-  const remembered = await app.database.asAccounts(tx =>
-    tx
-      .selectFrom('knownSources')
-      .select('key')
-      .where(
-        'key',
-        'in',
-        sources.map(source => source.key),
-      )
-      .where('expiresAt', '>', app.now())
-      .execute(),
-  );
-  const known = sources.find(({ key }) =>
-    remembered.some(row => row.key === key),
-  );
-  const shared = known
-    ? []
-    : [
-        counterFor(app, 'address', networkOf(attempt.address)),
-        counterFor(app, 'account', attempt.email),
-      ];
-  await spend(app, [known ?? byAddress, ...shared]);
-
-  return {
-    isKnownSource: Boolean(known),
-    async forgive(tx) {
-      await rememberSource(app, tx, attempt);
-      for (const { key } of shared) {
-        await sql`update attempts set count = greatest(count - 1, 0) where key = ${key}`.execute(
-          tx,
-        );
-      }
-    },
-  };
-}

@@ -8,6 +8,9 @@ export const CALLER_COLUMNS = [
   'approvalStatus',
 ];
 
+export const userByEmail = (tx, email) =>
+  tx.selectFrom('users').selectAll().where('email', '=', email);
+
 /** Holds the user until the transaction ends, so that changes to one person come one at a time. */
 export const lockUser = (tx, id) =>
   tx

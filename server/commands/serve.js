@@ -1,9 +1,9 @@
 import { buildServer } from '../app.js';
 import { fileStore } from '../fileStore.js';
 import { Refusal } from '../http/errors.js';
-import { stopOnSignal } from './lifecycle.js';
 import { openPostgres } from './postgres.js';
 import { readServeSettings } from './serveSettings.js';
+import { stopOnSignal } from './stopOnSignal.js';
 
 const IDLE_SWEEP_MS = 100;
 

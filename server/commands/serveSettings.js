@@ -2,8 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmdirSync } from 'node:fs';
 import { BlockList, isIP } from 'node:net';
 import { isAbsolute, join } from 'node:path';
-import { readPort } from './lifecycle.js';
-import { readSettings, textOf } from './settings.js';
+import { readPort, readSettings, textOf } from './settings.js';
 
 const WIDEST_PREFIX = { 4: 8, 6: 32 };
 

@@ -4,7 +4,7 @@ const SHORTEST_KEY = 32;
 const FEWEST_KEY_CHARACTERS = 8;
 const MAKE_A_KEY = 'Make one with: openssl rand -hex 32';
 
-// No message repeats a value: an address can hold a password.
+// No message repeats an address or a key: they hold secrets.
 
 export const textOf = (env, name) => env[name]?.trim() ?? '';
 
@@ -72,6 +72,14 @@ function readPublicUrl(env) {
     );
   }
   return { publicUrl: url.origin };
+}
+
+export function readPort(env, fallback) {
+  const port = textOf(env, 'PORT') || String(fallback);
+  if (!/^\d{1,5}$/.test(port) || Number(port) > 65535) {
+    throw new Error(`PORT must be a number from 0 to 65535, not "${port}".`);
+  }
+  return Number(port);
 }
 
 /** What every command on a real database needs, and what `moreReaders` add. */

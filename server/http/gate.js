@@ -2,6 +2,9 @@ import { ACCESS, may } from '../../protocol/access.js';
 import { userOfToken } from '../accounts/phoneSessions.js';
 import { forbidden, notSignedIn } from './errors.js';
 
+/** Route options that name an action of the access table. */
+export const needs = access => ({ config: { access } });
+
 function bearerOf(request) {
   const token = /^Bearer (\S+)$/i.exec(
     request.headers.authorization ?? '',

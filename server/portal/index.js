@@ -7,7 +7,8 @@ import { installPages, showError } from './pages.js';
 import applicationRoutes from './routes/applications.js';
 import assetRoutes from './routes/assets.js';
 import documentRoutes from './routes/documents.js';
-import passwordRoutes from './routes/passwords.js';
+import linkRoutes from './routes/links.js';
+import passwordRoutes from './routes/password.js';
 import peopleRoutes from './routes/people.js';
 import personRoutes from './routes/person.js';
 import sessionRoutes from './routes/session.js';
@@ -44,6 +45,7 @@ export default async function portal(app, { codeWaivedFor }) {
   app.register(sessionRoutes, { codeWaivedFor });
   app.register(applicationRoutes);
   app.register(passwordRoutes);
+  app.register(linkRoutes);
   app.register(peopleRoutes);
   app.register(personRoutes);
   app.register(documentRoutes);

@@ -9,6 +9,7 @@ import {
 import { withPassword, wrongCredentials } from '../accounts/signIn.js';
 import { audit } from '../audit.js';
 import { Refusal } from '../http/errors.js';
+import { needs } from '../http/gate.js';
 import { siteKeyOf } from '../secretKey.js';
 
 const notApproved = () =>
@@ -41,7 +42,7 @@ export default async function authRoutes(app) {
 
   app.post(
     '/auth/login',
-    { config: { access: 'visit' }, schema: { body: loginRequest } },
+    { ...needs('visit'), schema: { body: loginRequest } },
     async ({ body, ip }) => {
       const refusalToWipe = await guardOnlyCopy(database, body.holds);
       return withPassword(app, { ...body, address: ip }, async (tx, user) => {
@@ -75,7 +76,7 @@ export default async function authRoutes(app) {
 
   app.get(
     '/auth/session',
-    { config: { access: 'useRecords' }, schema: { querystring: sessionQuery } },
+    { ...needs('useRecords'), schema: { querystring: sessionQuery } },
     ({ user, query }) =>
       database.asAccounts(async tx => {
         if (query.unsent !== undefined)
@@ -84,19 +85,15 @@ export default async function authRoutes(app) {
       }),
   );
 
-  app.post(
-    '/auth/logout',
-    { config: { access: 'useRecords' } },
-    async ({ user }) => {
-      await database.asAccounts(async tx => {
-        await endPhoneSession(tx, user.sessionId);
-        await audit(tx, {
-          action: 'signed_out',
-          actorId: user.id,
-          siteId: user.siteId,
-        });
+  app.post('/auth/logout', needs('useRecords'), async ({ user }) => {
+    await database.asAccounts(async tx => {
+      await endPhoneSession(tx, user.id, user.sessionId);
+      await audit(tx, {
+        action: 'signed_out',
+        actorId: user.id,
+        siteId: user.siteId,
       });
-      return {};
-    },
-  );
+    });
+    return {};
+  });
 }

@@ -2,10 +2,9 @@ import multipart from '@fastify/multipart';
 import { imageParams } from '../../protocol/requestSchemas.js';
 import { audit } from '../audit.js';
 import { notFound, Refusal } from '../http/errors.js';
+import { needs } from '../http/gate.js';
 import { addImage } from '../images/addImage.js';
 import { readImageUpload, UPLOAD_LIMITS } from '../images/readUpload.js';
-
-const config = { access: 'useRecords' };
 
 const findImage = (tx, siteId, id) =>
   tx
@@ -18,7 +17,7 @@ export default async function imageRoutes(app) {
   const { database, files } = app;
   await app.register(multipart, { limits: UPLOAD_LIMITS });
 
-  app.post('/images', { config }, async request => {
+  app.post('/images', needs('useRecords'), async request => {
     const { user } = request;
     const upload = await readImageUpload(request);
     const answer = await database.asSite(user.siteId, tx =>
@@ -30,7 +29,7 @@ export default async function imageRoutes(app) {
 
   app.get(
     '/images/:id',
-    { config, schema: { params: imageParams } },
+    { ...needs('useRecords'), schema: { params: imageParams } },
     async ({ user, params }, reply) => {
       const { siteId } = user;
       const image = await database.asSite(siteId, async tx => {

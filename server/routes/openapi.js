@@ -1,10 +1,11 @@
+import { needs } from '../http/gate.js';
 import { describeApi } from '../openapi/document.js';
 
 export default async function openapiRoutes(app) {
   let document;
   app.get(
     '/openapi.json',
-    { config: { access: 'visit' } },
+    needs('visit'),
     async () => (document ??= describeApi(app.routeTable, app.publicUrl)),
   );
 }

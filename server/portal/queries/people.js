@@ -65,7 +65,7 @@ export async function waitingPeople(tx, { after }) {
 }
 
 /** Everyone who can or could read a site's records, who let them in, and who shut them out. */
-export async function staffOf(tx, siteId) {
+export async function staffWithDecisions(tx, siteId) {
   const latest = actions => sql`(
     select at, decider.display_name from audit_trail join users decider on decider.id = actor_id
     where subject_id = staff.user_id and audit_trail.site_id = staff.site_id and action = any(${actions})

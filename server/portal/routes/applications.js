@@ -12,6 +12,7 @@ import { hashPassword } from '../../accounts/passwords.js';
 import { startPortalSession } from '../../accounts/portalSessions.js';
 import { spendFromAddress } from '../../accounts/throttle.js';
 import { forbidden } from '../../http/errors.js';
+import { needs } from '../../http/gate.js';
 import { writeCookie } from '../cookies.js';
 import {
   applyAgainForm,
@@ -20,7 +21,6 @@ import {
   newPasswordProblems,
   searchQuery,
 } from '../forms.js';
-import { needs } from '../needs.js';
 import { personWith } from '../queries/people.js';
 import { searchSites, siteProblems, siteWith } from '../queries/sites.js';
 import {

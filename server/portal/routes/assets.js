@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import staticFiles from '@fastify/static';
-import { needs } from '../needs.js';
+import { needs } from '../../http/gate.js';
 
 export default async function assetRoutes(app) {
   await app.register(staticFiles, {

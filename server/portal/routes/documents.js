@@ -1,8 +1,8 @@
 import { documentKey } from '../../accounts/applications.js';
 import { audit } from '../../audit.js';
 import { notFound } from '../../http/errors.js';
+import { needs } from '../../http/gate.js';
 import { uuidIn } from '../forms.js';
-import { needs } from '../needs.js';
 
 // The name is ours, so the applicant cannot choose the ending. A PDF can hold script,
 // so it is saved instead of shown.

@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { needs } from '../../http/gate.js';
 import { blankOr, searchQuery } from '../forms.js';
-import { needs } from '../needs.js';
 import { searchPeople, waitingPeople } from '../queries/people.js';
 
 const STATUSES = ['approved', 'pending', 'rejected'];

@@ -3,27 +3,20 @@ import { key } from '../../../protocol/fields.js';
 import { hasProblems, readWith } from '../../../protocol/problems.js';
 import { applicationsOf } from '../../accounts/applications.js';
 import { decide, lockManagedPerson } from '../../accounts/decisions.js';
+import { entryAbout } from '../../accounts/entryAbout.js';
 import { issueLink, LINK_HOURS } from '../../accounts/passwordLinks.js';
-import { phonesOf } from '../../accounts/phoneSessions.js';
+import { endPhoneSession, phonesOf } from '../../accounts/phoneSessions.js';
 import { unsentAt, unsentWorkOf } from '../../accounts/unsentWork.js';
 import { audit } from '../../audit.js';
 import { notFound } from '../../http/errors.js';
+import { needs } from '../../http/gate.js';
 import { DECISION_FORMS, keyIn, searchQuery, uuidIn } from '../forms.js';
-import { needs } from '../needs.js';
 import { addressOf } from '../pages.js';
 import { personWith } from '../queries/people.js';
 import { searchSites, siteProblems, siteWith } from '../queries/sites.js';
 import { readTrail } from '../queries/trail.js';
 
 const pathOf = id => `/portal/people/${id}`;
-
-const entryAbout = (person, action, administrator, details) => ({
-  action,
-  actorId: administrator.id,
-  subjectId: person.id,
-  siteId: person.siteId,
-  details,
-});
 
 async function loadPerson(tx, id, now) {
   const person = await personWith(tx, 'id', id);
@@ -145,12 +138,7 @@ export default async function personRoutes(app) {
       const id = keyIn(params.id);
       await asAccounts(async tx => {
         const person = await lockManagedPerson(tx, id);
-        const phone = await tx
-          .deleteFrom('phoneSessions')
-          .where('userId', '=', id)
-          .where('id', '=', uuidIn(params.phoneId))
-          .returning('deviceName')
-          .executeTakeFirst();
+        const phone = await endPhoneSession(tx, id, uuidIn(params.phoneId));
         if (phone)
           await audit(tx, entryAbout(person, 'phone_ended', user, phone));
       });

@@ -9,9 +9,9 @@ import { clearCounter, counterFor, countTry } from '../../accounts/throttle.js';
 import { spendCode } from '../../accounts/totp.js';
 import { audit } from '../../audit.js';
 import { Refusal, setRefusalStatus } from '../../http/errors.js';
+import { needs } from '../../http/gate.js';
 import { sessionTokenOf, userOfCookie, writeCookie } from '../cookies.js';
 import { signInForm } from '../forms.js';
-import { needs } from '../needs.js';
 import { waitOf } from '../pages.js';
 
 function homeOf(user) {

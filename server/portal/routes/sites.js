@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { readWith } from '../../../protocol/problems.js';
 import { audit } from '../../audit.js';
 import { notFound } from '../../http/errors.js';
+import { needs } from '../../http/gate.js';
 import { lastingId } from '../../secretKey.js';
 import { keyIn, searchQuery, siteForm } from '../forms.js';
-import { needs } from '../needs.js';
-import { staffOf } from '../queries/people.js';
+import { staffWithDecisions } from '../queries/people.js';
 import { searchSites, siteWith } from '../queries/sites.js';
 
 async function existingSite(tx, id) {
@@ -63,7 +63,7 @@ export default async function siteRoutes(app) {
     const loaded = await asAccounts(async tx => {
       if (!id) return {};
       const site = await existingSite(tx, id);
-      return { site, values: site, staff: await staffOf(tx, id) };
+      return { site, values: site, staff: await staffWithDecisions(tx, id) };
     });
     return reply.page('site', { ...loaded, ...data });
   }

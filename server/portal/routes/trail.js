@@ -9,9 +9,13 @@ import { parseLookupId } from '../../../protocol/identifiers.js';
 import { hasProblems } from '../../../protocol/problems.js';
 import { cleanEmail, cleanLine } from '../../../protocol/text.js';
 import { later } from '../../accounts/time.js';
+import { needs } from '../../http/gate.js';
 import { blankOr, searchText } from '../forms.js';
-import { needs } from '../needs.js';
-import { personWith, searchPeople, staffOf } from '../queries/people.js';
+import {
+  personWith,
+  searchPeople,
+  staffWithDecisions,
+} from '../queries/people.js';
 import {
   searchSites,
   siteLabel,
@@ -52,7 +56,7 @@ async function readPerson(tx, text) {
   ]);
 }
 
-/** A link names a site by its ID, and a person by words. */
+/** A link names a site by its ID; an administrator types words. */
 async function readSite(tx, { site: text, siteId }) {
   if (!cleanLine(text)) {
     if (!siteId) return {};
@@ -76,7 +80,7 @@ async function readRecord(tx, text) {
 /** A download takes a whole site, so each one since the record was stored may hold it. */
 const readersOf = async (tx, { siteId, since }) => ({
   site: await siteWith(tx, siteId),
-  staff: await staffOf(tx, siteId),
+  staff: await staffWithDecisions(tx, siteId),
   downloads: await readTrail(tx, {
     siteId,
     action: 'downloaded',

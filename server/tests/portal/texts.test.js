@@ -47,7 +47,7 @@ test('every text is in Thai and in English, with the same places', () => {
 test('the actions that the server writes, those with a text and those in the manual are the same', () => {
   const written = codesIn(
     server,
-    /(?<!=== )\baction: (?:\w+ === '\w+' )?[^,\n]+|(?:granting|denying|ownEntry|entryAbout)\(.*|'record_(?:created|changed|deleted)'/g,
+    /(?<!=== )\baction: (?:\w+ === '\w+' )?[^,\n]+|(?:granting|denying|entryAbout)\(.*|'record_(?:created|changed|deleted)'/g,
   ).filter(code => code !== 'conflict');
   assert.deepEqual(written.sort(), TRAIL_ACTIONS.toSorted());
   const manual = read('docs/access.md');
@@ -62,7 +62,12 @@ test('every reason for a refusal in the trail has a text', () => {
     server,
     /\b(?:refused|conflict)\('\w+'|trailReason: '\w+'/g,
   );
-  const signIn = ['invalid_credentials', 'not_approved', 'too_many_tries'];
+  const signIn = [
+    'invalid_credentials',
+    'not_approved',
+    'records_lost',
+    'too_many_tries',
+  ];
   assert.deepEqual(unworded('reason.', [...reasons, ...signIn]), []);
 });
 
@@ -70,7 +75,7 @@ test('every problem, error and notice of the portal has a text', () => {
   const problems = [
     ...codesIn(
       portal,
-      /'(?:password_(?!changed|reset)|documents?_(?!opened)|code_|unsent_|site_exists)\w*'|problem(?::| =) '\w+'/g,
+      /'(?:password_(?!changed|reset)|documents?_(?!opened)|code_|unsent_|site_exists|site_not_)\w*'|problem(?::| =) '\w+'/g,
     ),
     ...codesIn(
       read('protocol/dates.js'),

@@ -1,36 +1,20 @@
 import { randomBytes } from 'node:crypto';
-import pg from 'pg';
 import { openDatabase } from '../../db/database.js';
 import { openEmbeddedDatabase } from '../../db/embedded.js';
+import { query, urlWith } from './cluster.js';
 
 const { TEST_DATABASE_URL } = process.env;
 
-async function onCluster(statement) {
-  const client = new pg.Client(TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
-/** An empty PostgreSQL database on the cluster that TEST_DATABASE_URL names. */
-export async function createPostgresDatabase() {
-  if (!TEST_DATABASE_URL)
-    throw new Error('This test needs PostgreSQL: set TEST_DATABASE_URL.');
+/** A new database: on the cluster that TEST_DATABASE_URL names if it is set, and PGlite otherwise. */
+export async function openTestDatabase() {
+  if (!TEST_DATABASE_URL) return openEmbeddedDatabase();
   const name = `cca_test_${randomBytes(6).toString('hex')}`;
-  await onCluster(`create database ${name}`);
+  await query(TEST_DATABASE_URL, `create database ${name}`);
+  const url = urlWith(TEST_DATABASE_URL, { pathname: name });
+  const onClose = () =>
+    query(TEST_DATABASE_URL, `drop database ${name} with (force)`);
   return {
-    url: Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href,
-    drop: () => onCluster(`drop database ${name} with (force)`),
-  };
-}
-
-export async function openPostgresDatabase() {
-  const { url, drop } = await createPostgresDatabase();
-  return {
-    ...(await openDatabase({ connectionString: url }, { onClose: drop })),
+    ...(await openDatabase({ connectionString: url }, { onClose })),
     url,
   };
 }
-
-/** PostgreSQL when TEST_DATABASE_URL is set, and PGlite otherwise. */
-export const openTestDatabase = () =>
-  TEST_DATABASE_URL ? openPostgresDatabase() : openEmbeddedDatabase();

@@ -1,74 +1,18 @@
 import QRCode from 'qrcode';
 import { hasProblems, readWith } from '../../../protocol/problems.js';
+import { entryAbout } from '../../accounts/entryAbout.js';
 import { holderOfLink } from '../../accounts/passwordLinks.js';
 import { hashPassword } from '../../accounts/passwords.js';
-import { startPortalSession } from '../../accounts/portalSessions.js';
-import { withPassword } from '../../accounts/signIn.js';
-import { rememberSource } from '../../accounts/throttle.js';
+import { rememberSource } from '../../accounts/passwordTries.js';
 import { openTotp, stepOfCode } from '../../accounts/totp.js';
 import { lockUser, updateUser } from '../../accounts/users.js';
 import { audit } from '../../audit.js';
 import { Refusal } from '../../http/errors.js';
-import { writeCookie } from '../cookies.js';
-import {
-  codeForm,
-  currentPasswordForm,
-  newPasswordProblems,
-} from '../forms.js';
-import { needs } from '../needs.js';
+import { needs } from '../../http/gate.js';
+import { codeForm, newPasswordProblems } from '../forms.js';
 
-const ownEntry = (action, { id, siteId }) => ({
-  action,
-  actorId: id,
-  subjectId: id,
-  siteId,
-});
-
-export default async function passwordRoutes(app) {
+export default async function linkRoutes(app) {
   const { asAccounts } = app.database;
-
-  app.get('/password', needs('manageOwnSignIn'), (request, reply) =>
-    reply.page('password'),
-  );
-
-  app.post(
-    '/password',
-    needs('manageOwnSignIn'),
-    async ({ user, body, ip }, reply) => {
-      const current = readWith(currentPasswordForm, body);
-      const problems = {
-        ...current.problems,
-        ...newPasswordProblems(body, user.email),
-      };
-      if (hasProblems(problems))
-        return reply.refuseForm('password', { problems });
-
-      const attempt = {
-        email: user.email,
-        password: body.currentPassword,
-        address: ip,
-      };
-      try {
-        const token = await withPassword(app, attempt, async tx => {
-          await updateUser(tx, user.id, {
-            passwordHash: await hashPassword(body.password),
-          });
-          await audit(tx, ownEntry('password_changed', user));
-          // The new password ended every session, this one too.
-          return startPortalSession(tx, user, app.now());
-        });
-        return writeCookie(reply, 'session', token).finish(
-          '/portal/password',
-          'password_changed',
-        );
-      } catch (error) {
-        if (error.code !== 'invalid_credentials') throw error;
-        return reply.refuseForm('password', {
-          problems: { currentPassword: 'password_wrong' },
-        });
-      }
-    },
-  );
 
   async function holderOf(tx, token) {
     const holder = await holderOfLink(tx, token, app.now());
@@ -122,7 +66,7 @@ export default async function passwordRoutes(app) {
         await rememberSource(app, tx, { email, address: ip });
         await audit(
           tx,
-          ownEntry(totp ? 'administrator_set_up' : 'password_reset', holder),
+          entryAbout(holder, totp ? 'administrator_set_up' : 'password_reset'),
         );
       });
       return reply.finish(
