@@ -64,7 +64,9 @@ await completeBaseline(phone, unanswered);
 phone.fault = loseReply;
 await phone.sync.upload();
 await phone.participants.update(unanswered.id, { lastName: 'แก้ทีหลัง' });
-const [{ baseline }] = await phone.participants.search('00003');
+const { baseline } = await phone.participants.detail(
+  await phone.participants.idOf('00003'),
+);
 await phone.forms.reopen('baselineForm', baseline.id, 'ถามใหม่');
 await attachImage(
   phone,

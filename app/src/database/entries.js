@@ -13,10 +13,12 @@ import { IN_LIST, TABLES } from './tables.js';
  *   recovered        whether it is unsent only because a restore lost it
  */
 
+/** SQL for the `unsent` of the row that a query names `record`. */
+export const UNSENT = '(SELECT unsent FROM outbox WHERE outbox.id = record.id)';
+
 export async function selectEntries(db, type, condition, params) {
   const rows = await db.query(
-    `SELECT data, (SELECT unsent FROM outbox WHERE outbox.id = record.id) AS unsent
-     FROM ${TABLES[type].name} AS record WHERE ${condition}`,
+    `SELECT data, ${UNSENT} AS unsent FROM ${TABLES[type].name} AS record WHERE ${condition}`,
     params,
   );
   return rows.map(row => ({

@@ -132,10 +132,8 @@ test('twins that agree merge in the same upload with no question, keeping a phon
     'visit',
   ]);
   await desk.sync.download();
-  assert.equal(
-    (await desk.participants.search(paper.programId))[0].phone,
-    '0812345678',
-  );
+  const id = await desk.participants.idOf(paper.programId);
+  assert.equal((await desk.participants.detail(id)).phone, '0812345678');
 });
 
 test('many doubled registrations settle at once, but two national IDs never merge unasked', async () => {
