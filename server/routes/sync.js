@@ -9,6 +9,7 @@ import { lastCommit, lostCommits } from '../sync/history.js';
 import { uploadChanges } from '../sync/upload.js';
 
 const config = { access: 'useRecords' };
+const decompress = { requestEncodings: ['gzip', 'identity'] };
 
 export default async function syncRoutes(app) {
   const { asSite } = app.database;
@@ -26,14 +27,19 @@ export default async function syncRoutes(app) {
 
   app.post(
     '/sync/upload',
-    { config, schema: { body: uploadRequest }, bodyLimit: LIMITS.uploadBytes },
+    {
+      config,
+      decompress,
+      schema: { body: uploadRequest },
+      bodyLimit: LIMITS.uploadBytes,
+    },
     ({ user, body }) =>
       asSite(user.siteId, tx => uploadChanges(tx, user, body, app.now())),
   );
 
   app.post(
     '/sync/lost',
-    { config, schema: { body: lostCommitsRequest } },
+    { config, decompress, schema: { body: lostCommitsRequest } },
     ({ user, body }) =>
       asSite(user.siteId, async tx => ({
         siteId: user.siteId,

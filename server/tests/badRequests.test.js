@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
+import { LIMITS } from '../../protocol/limits.js';
 import {
   changeOf,
   madeUpBaseline,
@@ -74,6 +76,26 @@ test('a body that is broken, too large or of another type gets a 4xx with a code
       '404 not_found',
     ],
   );
+});
+
+test('a gzipped upload is read, and refused when it is torn or unpacks past the limit', async () => {
+  const packed = gzipSync(
+    JSON.stringify({
+      records: [changeOf('participant', newParticipant(officer))],
+    }),
+  );
+  const send = (body, encoding = 'gzip') =>
+    post('/sync/upload', body, { ...JSON_TYPE, 'content-encoding': encoding });
+  const refusals = [
+    await send(packed.subarray(0, -20)),
+    await send(gzipSync(' '.repeat(LIMITS.uploadBytes + 1))),
+    await send(packed, 'br'),
+  ];
+  assert.deepEqual(
+    refusals.map(reply => `${reply.statusCode} ${reply.json().code}`),
+    ['400 invalid', '413 too_large', '415 unsupported_type'],
+  );
+  assert.equal((await send(packed)).json().results[0].outcome, 'accepted');
 });
 
 test('the server applies the rules of the forms by itself', async () => {

@@ -8,4 +8,9 @@ export class ApiError extends Error {
   get isLineFault() {
     return this.code === 'unreachable' || this.code === 'timeout';
   }
+
+  /** Whether the same request could succeed a little later. */
+  get mayPass() {
+    return this.isLineFault || this.status >= 500 || this.code === 'bad_reply';
+  }
 }

@@ -54,11 +54,12 @@ function apiErrorOf(error, watch) {
   });
 }
 
-/** The app's one HTTP client. `adapter` lets tests stand in for the line. */
+/** The app's one HTTP client. `gzip` is the device's, if it has one; `adapter` lets tests stand in for the line. */
 export function createTransport({
   baseUrl,
   getToken,
   onUnauthorized,
+  gzip,
   timeoutMs = TIMEOUT_MS,
   adapter,
 }) {
@@ -86,6 +87,10 @@ export function createTransport({
 
   http.interceptors.request.use(async config => {
     config.headers.set(await authorization());
+    if (gzip && config.mayGzip) {
+      config.headers.set('Content-Encoding', 'gzip');
+      config.data = await gzip(config.data);
+    }
     return config;
   });
 

@@ -24,7 +24,7 @@ export async function downloadAll(run) {
   const fetchPage = ({ cursor, seen, staffTag }) =>
     line.persist(
       limit => api.download({ since: cursor, seen, staffTag, limit }),
-      line.pageSize,
+      { size: line.pageSize },
     );
 
   let done = 0;

@@ -4,7 +4,6 @@ import { withUnsent } from '../database/entries.js';
 import { delivered, objected, unfrozen } from './answers.js';
 import { needsFileUpload, sendable } from './batches.js';
 import { saysTheSame } from './compare.js';
-import { BACKOFF_MS } from './line.js';
 
 // These say nothing about the image, and end the whole upload.
 const NOT_THE_IMAGES_FAULT = [
@@ -13,9 +12,6 @@ const NOT_THE_IMAGES_FAULT = [
   'cursor_unknown',
   'cancelled',
 ];
-
-const mayPass = error =>
-  error.isLineFault || error.status >= 500 || error.code === 'bad_reply';
 
 const freezeImage = (store, id) =>
   store.transact(async tx => {
@@ -46,21 +42,11 @@ async function sendWithRetries(
     editedBy,
     seen: store.facts.seen,
   };
-  for (let failures = 0; ; failures++) {
-    line.requireOpen();
-    try {
-      return await api.uploadImage(
-        fields,
-        await files.imageUploadPart(id),
-        sizeBytes,
-      );
-    } catch (error) {
-      if (!mayPass(error) || failures === BACKOFF_MS.length) {
-        throw error;
-      }
-      await line.sleep(BACKOFF_MS[failures]);
-    }
-  }
+  return line.persist(
+    async () =>
+      api.uploadImage(fields, await files.imageUploadPart(id), sizeBytes),
+    { patient: true },
+  );
 }
 
 /** The server may have had the image already, and a colleague may have changed it since. */
@@ -88,7 +74,7 @@ function storeFailure(tx, entry, error) {
     reason: error.code,
     fields: error.fields,
   };
-  if (mayPass(error)) {
+  if (error.mayPass) {
     // It may have arrived all the same, so it stays frozen.
     tx.put(withUnsent(entry, { problem: { ...problem, outcome: 'failed' } }));
   } else if (entry.data.deletedAt) {
@@ -121,7 +107,7 @@ async function uploadImageFile(run, change) {
     }
     await withEntry((tx, entry) => storeFailure(tx, entry, error));
     run.turnedDown.add(change.data.id);
-    return mayPass(error) ? error : null;
+    return error.mayPass ? error : null;
   }
 }
 

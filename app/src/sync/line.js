@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../protocol/limits.js';
 import { ApiError } from '../api/ApiError.js';
 
-export const BACKOFF_MS = [1000, 2000, 4000];
+const BACKOFF_MS = [1000, 2000, 4000];
 const SMALLEST_BATCH = 20;
 
 /** Shrinks when the line drops, so that something gets through between drops. */
@@ -25,6 +25,15 @@ export function createLine(sleep) {
     }
   }
 
+  // An officer with no signal must hear so soon. One more try is enough to pass a server
+  // that has just gone down, or a connection that went stale in a pocket.
+  function retriesAfter(error, patient) {
+    if (wasHeard || patient) {
+      return BACKOFF_MS.length;
+    }
+    return error.code === 'timeout' ? 0 : 1;
+  }
+
   return {
     pageSize: batchSize(LIMITS.downloadRecords),
     uploadSize: batchSize(LIMITS.uploadRecords),
@@ -33,8 +42,11 @@ export function createLine(sleep) {
     beginSync: () => (wasHeard = false),
     stop: () => (isStopped = true),
 
-    /** Tries again after a drop, but not when the server has never answered in this sync. */
-    async persist(call, size) {
+    /**
+     * Calls again after a fault that may pass. `size` is one of the batch sizes. A `patient`
+     * call gets every retry even when the server has not answered in this sync.
+     */
+    async persist(call, { size, patient } = {}) {
       for (let failures = 0; ; failures++) {
         requireOpen();
         try {
@@ -43,12 +55,11 @@ export function createLine(sleep) {
           size?.grow();
           return reply;
         } catch (error) {
-          if (!error.isLineFault) {
-            throw error;
+          if (error.isLineFault) {
+            wasHeard ||= error.wasHeard;
+            size?.shrink();
           }
-          wasHeard ||= error.wasHeard;
-          size?.shrink();
-          if (!wasHeard || failures === BACKOFF_MS.length) {
+          if (!error.mayPass || failures >= retriesAfter(error, patient)) {
             throw error;
           }
           await sleep(BACKOFF_MS[failures]);

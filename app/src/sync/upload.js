@@ -89,22 +89,25 @@ async function uploadPass(run, options) {
   let sentAny = false;
 
   for (let start = 0; start < rows.length;) {
-    start += await line.persist(async size => {
-      const changes = await freezeBatch(
-        store,
-        rows.slice(start, start + size),
-        options,
-      );
-      if (changes.length > 0) {
-        await storeAnswers(
-          run,
-          changes,
-          await api.upload(changes, store.facts.seen),
+    start += await line.persist(
+      async size => {
+        const changes = await freezeBatch(
+          store,
+          rows.slice(start, start + size),
+          options,
         );
-        sentAny = true;
-      }
-      return size;
-    }, line.uploadSize);
+        if (changes.length > 0) {
+          await storeAnswers(
+            run,
+            changes,
+            await api.upload(changes, store.facts.seen),
+          );
+          sentAny = true;
+        }
+        return size;
+      },
+      { size: line.uploadSize },
+    );
     await run.reportUpload();
   }
   for (const id of await settleTwins(store)) {

@@ -19,10 +19,8 @@ const { createApi } = require('../../src/api/client.js');
 
 const REQUEST = 1;
 const FILE = { uri: 'file:///images/a.jpg', name: 'a.jpg', type: 'image/jpeg' };
-const api = createApi({
-  baseUrl: 'https://server.example',
-  getToken: () => 'token',
-});
+const SERVER = { baseUrl: 'https://server.example', getToken: () => 'token' };
+const api = createApi(SERVER);
 const emit = (event, ...values) =>
   DeviceEventEmitter.emit(event, [REQUEST, ...values]);
 
@@ -63,6 +61,30 @@ test('an image goes as a multipart form that names its file, with the token', as
   const image = { id: 'a', version: 1, commit: 'c' };
   answer(200, { image });
   expect(await outcome).toEqual({ image });
+});
+
+function gzipOn(OS) {
+  let device;
+  jest.isolateModules(() => {
+    jest.doMock('react-native', () => ({ Platform: { OS } }));
+    device = require('../../src/device/gzip');
+  });
+  return device.gzip;
+}
+
+// Android drops the label from any body that is not text.
+test.each([
+  ['android', 'gzip'],
+  ['ios', undefined],
+])('on %s, records go as text labelled %s', async (system, label) => {
+  const records = [{ changeId: 'a', data: { firstName: 'บุญมี' } }];
+  const { sent, outcome } = await start(
+    createApi({ ...SERVER, gzip: gzipOn(system) }).upload(records),
+  );
+  expect(sent.headers['content-encoding']).toBe(label);
+  expect(JSON.parse(sent.data.string)).toEqual({ records });
+  answer(200, { results: [{ changeId: 'a' }] });
+  expect(await outcome).toEqual({ results: [{ changeId: 'a' }] });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import axios from 'axios';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../../server/demo/accounts.js';
 import { createApi } from '../../src/api/client.js';
@@ -31,6 +32,9 @@ export function memoryFiles() {
 
 export const lineDown = config =>
   Promise.reject(new axios.AxiosError('Network Error', 'ERR_NETWORK', config));
+
+export const timeOut = config =>
+  Promise.reject(new axios.AxiosError('Timed out', 'ETIMEDOUT', config));
 
 // A fault stands between the phone and the line: (config, send) => reply.
 export const loseReply = async (config, send) => {
@@ -77,6 +81,7 @@ export async function testPhone(
   const api = createApi({
     baseUrl: url,
     getToken: () => self.session?.token,
+    gzip: gzipSync,
     adapter(config) {
       self.requests.push(config.url);
       const send = () => overHttp(config);

@@ -13,6 +13,7 @@ import {
   lineDown,
   loseReply,
   testPhone,
+  timeOut,
   wifiPage,
 } from '../support/testPhone.js';
 
@@ -114,6 +115,27 @@ test('a Wi-Fi sign-in page or a 5xx leaves records pending and the cursor where 
     (await phone.sync.log()).map(entry => entry.result),
     [...Array(6).fill('failed'), 'ok'],
   );
+});
+
+test('one tap gets past a server that goes down, and with no signal the answer comes soon', async () => {
+  const phone = await testPhone(server, 'officer');
+  await register(phone);
+  const faults = [lineDown, null, failWith(502), failWith(502), failWith(502)];
+  phone.fault = (config, send) => {
+    const fault = faults.shift();
+    if (config.params) config.params.limit = 1;
+    return fault ? fault(config) : send();
+  };
+  assert.equal((await phone.sync.download()).result, 'ok');
+  assert.deepEqual(phone.sleeps.splice(0), [1000, 1000, 2000, 4000]);
+
+  phone.fault = lineDown;
+  assert.equal((await phone.sync.upload()).result, 'failed');
+  assert.deepEqual(phone.sleeps.splice(0), [1000]);
+
+  phone.fault = timeOut;
+  assert.deepEqual(outcomeOf(await phone.sync.upload()), ['failed', 'timeout']);
+  assert.deepEqual(phone.sleeps, []);
 });
 
 test('a complete form that was sent is read-only until it is answered', async () => {
