@@ -3,22 +3,24 @@ import { cleanLine } from './text.js';
 
 // A day is text, YYYY-MM-DD, with no zone. It never becomes a local midnight.
 const DAY = 'YYYY-MM-DD';
-const BANGKOK_OFFSET = '+07:00';
+const BANGKOK_AHEAD_MS = 7 * 60 * 60 * 1000;
 const BUDDHIST_ERA_GAP = 543;
 const LAST_TYPED_COMMON_YEAR = 2400;
 export const EARLIEST_YEAR = 1900;
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
-const inBangkok = instant => moment.utc(instant).utcOffset(BANGKOK_OFFSET);
+// Thailand has no summer time, so its clock is UTC's moved on.
+const bangkokClock = instant =>
+  new Date(new Date(instant).getTime() + BANGKOK_AHEAD_MS).toISOString();
 
 /** The program's calendar day at an instant, whatever zone the device is set to. */
-export const bangkokDay = instant => inBangkok(instant).format(DAY);
+export const bangkokDay = instant => bangkokClock(instant).slice(0, 10);
 
 export const startOfBangkokDay = day =>
-  new Date(`${day}T00:00:00${BANGKOK_OFFSET}`).toISOString();
+  new Date(Date.parse(day) - BANGKOK_AHEAD_MS).toISOString();
 
 export const ageOn = (birthDate, day) =>
-  moment.utc(day).diff(moment.utc(birthDate), 'years');
+  moment.utc(Date.parse(day)).diff(Date.parse(birthDate), 'years');
 
 /** Day, month and year as they are typed. Thai has Buddhist Era years. */
 export function formatDay(day, language) {
@@ -27,7 +29,7 @@ export function formatDay(day, language) {
 }
 
 export const formatInstant = (instant, language) =>
-  `${formatDay(bangkokDay(instant), language)} ${inBangkok(instant).format('HH:mm')}`;
+  `${formatDay(bangkokDay(instant), language)} ${bangkokClock(instant).slice(11, 16)}`;
 
 function typedParts(text, yearAlone) {
   if (yearAlone && /^\d{4}$/.test(text)) return ['1', '1', text];
