@@ -11,8 +11,8 @@ export async function openTestDatabase() {
   const name = `cca_test_${randomBytes(6).toString('hex')}`;
   await query(TEST_DATABASE_URL, `create database ${name}`);
   const url = urlWith(TEST_DATABASE_URL, { pathname: name });
-  const onClose = () =>
-    query(TEST_DATABASE_URL, `drop database ${name} with (force)`);
+  // Not by force, which fails whenever autovacuum happens to be in the database.
+  const onClose = () => query(TEST_DATABASE_URL, `drop database ${name}`);
   return {
     ...(await openDatabase({ connectionString: url }, { onClose })),
     url,
