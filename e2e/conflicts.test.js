@@ -19,10 +19,11 @@ import {
   heldFor,
   choose,
   openProblem,
-  openSync,
   readyPhone,
   syncFromHome,
   upload,
+  uploadChoices,
+  uploadWithProblems,
 } from './support/sync.js';
 import { startWorld } from './support/world.js';
 
@@ -33,19 +34,6 @@ const onServer = heldFor(colleague);
 after(world.close);
 
 const registered = programId => onServer('participants', { programId });
-
-async function uploadWithProblems(phone) {
-  await goHome(phone);
-  await openSync(phone);
-  await upload(phone, 'partial');
-}
-
-async function uploadChoices(phone) {
-  await phone.see('sync.noProblem');
-  await phone.tap('sync.upload');
-  await phone.see('sync.result.up.ok');
-  await phone.see('sync.waitingCount', { count: 0 });
-}
 
 test('check 10: conflict on upload', async () => {
   const { participant } = await storePerson(colleague);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { tour } from './support/tour.js';
+import { troubleTour } from './support/troubleTour.js';
 import { startWorld } from './support/world.js';
 
 const world = await startWorld();
@@ -50,6 +51,14 @@ test('in Thai at twice the text size, no screen cuts text, shows a code or crowd
 test('in English and the dark, every screen passes axe', async () => {
   const phone = await world.newPhone({ dark: true });
   await tour(world.server, phone, 92000, async name => {
+    await checkLayout(phone, name);
+    await phone.checkAccessibility();
+  });
+});
+
+test('in Thai at twice the text size, the screens of faults and conflicts pass both checks', async () => {
+  const phone = await world.newPhone({ language: 'th', fontScale: 2 });
+  await troubleTour(world.server, phone, 93000, async name => {
     await checkLayout(phone, name);
     await phone.checkAccessibility();
   });

@@ -10,6 +10,7 @@ import {
   register,
   textField,
 } from './support/capture.js';
+import { stallDatabase } from './support/faults.js';
 import { readyPhone } from './support/sync.js';
 import { startWorld } from './support/world.js';
 
@@ -78,6 +79,34 @@ test('text as people type it is found again, and a known national ID offers its 
   await phone.tap('common.save');
   await phone.tap('participants.openRecord');
   await phone.page.getByText(/^90001 · Age/).waitFor();
+});
+
+test('typing in the search is not held up by a slow query, and the list ends on the last letter', async () => {
+  const colleague = await world.server.as('officer2');
+  for (const [number, lastName] of [
+    [96001, 'ช้าชัด'],
+    [96002, 'ช้าเชย'],
+  ]) {
+    const name = { firstName: 'รอคอย', lastName };
+    await colleague.store(
+      'participant',
+      madeUpParticipant(colleague, number, name),
+    );
+  }
+  const phone = await readyPhone(world);
+  const search = phone.field('home.search');
+  await search.click();
+
+  const resume = await stallDatabase(phone);
+  await phone.page.keyboard.type('รอคอย ช้');
+  await phone.see('common.loading');
+  assert.equal(await search.inputValue(), 'รอคอย ช้');
+
+  // The old queries answer while the rest is typed.
+  await Promise.all([resume(), phone.page.keyboard.type('าเชย')]);
+  await phone.page.getByText('96002 ·').waitFor();
+  await phone.page.getByText('96001 ·').waitFor({ state: 'detached' });
+  assert.equal(await search.inputValue(), 'รอคอย ช้าเชย');
 });
 
 test('scrolling a long list reaches its last person', async () => {

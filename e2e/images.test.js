@@ -8,7 +8,8 @@ import {
   storeImage,
   storePerson,
 } from '../server/tests/support/records.js';
-import { answer, goHome, openById, type } from './support/capture.js';
+import { answer, goHome, openFromMenu, type } from './support/capture.js';
+import { openImages, pick, save, tiles } from './support/images.js';
 import { heldFor, readyPhone, syncFromHome, upload } from './support/sync.js';
 import { startWorld } from './support/world.js';
 
@@ -20,31 +21,10 @@ after(world.close);
 
 const blank = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: 'gray' } });
-const tiles = (phone, state) => phone.page.getByTestId(`image-${state}`);
 const filesOn = phone =>
   phone.page.evaluate(
     async () => (await (await caches.open('images')).keys()).length,
   );
-
-async function openImages(phone, { participant }) {
-  await openById(phone, participant.programId);
-  await phone.tap('participants.images');
-  await phone.page.getByText(/ of 20 images/).waitFor();
-}
-
-async function pick(phone, buffer, source = 'gallery') {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap(`images.${source}`);
-  await (
-    await chooser
-  ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer });
-}
-
-async function save(phone, region = 'liver') {
-  await answer(phone, { region });
-  await phone.tap('common.save');
-  await phone.button('common.save').waitFor({ state: 'detached' });
-}
 
 async function storedFile({ visit }, region) {
   const [{ remoteKey }] = await onServer('images', {
@@ -184,11 +164,7 @@ test('bad files and a full disk get clear messages, and signing out leaves no pi
   assert.equal(await filesOn(phone), 1);
 
   await goHome(phone);
-  await phone.tap('home.menu');
-  await phone.page
-    .getByRole('dialog')
-    .getByText(phone.t('settings.title'))
-    .click();
+  await openFromMenu(phone, 'settings.title');
   await phone.tap('settings.signOut');
   await phone.tap('settings.signOutAnyway');
   await phone.field('auth.email').waitFor();

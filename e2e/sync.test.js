@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { storePerson } from '../server/tests/support/records.js';
 import { goHome, openById, register } from './support/capture.js';
+import { stallDownloads } from './support/faults.js';
 import {
   heldFor,
   download,
@@ -75,17 +76,13 @@ test('a Wi-Fi sign-in page loses nothing, and upload works while the phone says 
 test('a sync goes on when the officer leaves the screen, and only one runs', async () => {
   const phone = await world.newPhone();
   await phone.signIn();
-  let release;
-  const stalled = new Promise(resolve => (release = resolve));
-  await phone.context.route('**/sync/download*', route =>
-    stalled.then(() => route.continue()),
-  );
+  const resume = await stallDownloads(phone);
   await phone.tap('sync.download');
   await phone.see('sync.stage.download');
   assert.ok(await phone.button('sync.upload').isDisabled());
   await phone.checkAccessibility();
 
   await leaveSync(phone);
-  release();
+  resume();
   await openById(phone, '00001');
 });

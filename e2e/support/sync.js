@@ -1,11 +1,11 @@
 // Steps on the Sync screen.
+import { goHome, openFromMenu } from './capture.js';
 
 export const outcomeOf = phone => phone.page.getByTestId('sync-outcome');
 
 /** From Home. */
 export async function openSync(phone) {
-  await phone.tap('home.menu');
-  await phone.page.getByRole('dialog').getByText(phone.t('sync.title')).click();
+  await openFromMenu(phone, 'sync.title');
   await phone.button('sync.download').waitFor();
 }
 
@@ -42,6 +42,21 @@ export async function syncFromHome(phone, step, result) {
   await openSync(phone);
   await step(phone, result);
   await leaveSync(phone);
+}
+
+/** From anywhere to Sync, after an upload that leaves records to check. */
+export async function uploadWithProblems(phone) {
+  await goHome(phone);
+  await openSync(phone);
+  await upload(phone, 'partial');
+}
+
+/** From the last problem's end, to Sync with everything sent. */
+export async function uploadChoices(phone) {
+  await phone.see('sync.noProblem');
+  await phone.tap('sync.upload');
+  await phone.see('sync.result.up.ok');
+  await phone.see('sync.waitingCount', { count: 0 });
 }
 
 /** Opens the first conflict or refusal in the list. */

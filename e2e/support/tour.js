@@ -16,7 +16,13 @@ import {
   type,
 } from './capture.js';
 import { breakWrites, passDays } from './faults.js';
-import { download, leaveSync, openProblem, openSync, upload } from './sync.js';
+import { pick, save, tiles } from './images.js';
+import {
+  download,
+  leaveSync,
+  openProblem,
+  uploadWithProblems,
+} from './sync.js';
 
 const LONG_NAME = { firstName: 'ณัฏฐ์ปิ่นน้ำผึ้ง', lastName: 'ศรีสวัสดิ์กิตติ์ญาณุรักษ์สมมติ' };
 
@@ -84,17 +90,11 @@ async function examine(phone, stop) {
   await phone.tap('forms.attachImages');
   await phone.see('images.none');
   await stop('no-images');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('images.gallery');
-  const buffer = await makeJpeg(400, 300);
-  await (
-    await chooser
-  ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer });
+  await pick(phone, await makeJpeg(400, 300));
   await phone.page.getByTestId('crop-top-left').waitFor();
   await stop('new-image');
-  await answer(phone, { region: 'liver' });
-  await phone.tap('common.save');
-  await phone.page.getByTestId('image-pending').waitFor();
+  await save(phone);
+  await tiles(phone, 'pending').waitFor();
   await stop('images');
   await phone.tap('common.back');
   await phone.tap('forms.complete');
@@ -102,7 +102,7 @@ async function examine(phone, stop) {
   await stop('suspected-detail');
 
   await phone.tap('participants.images');
-  await phone.page.getByTestId('image-pending').click();
+  await tiles(phone, 'pending').click();
   await stop('image');
   await goHome(phone);
   await stop('worklist');
@@ -112,9 +112,7 @@ async function meetConflict(phone, stop, colleague, participant) {
   await openById(phone, participant.programId);
   await editParticipant(phone, { village: 'บ้านเรา' });
   await colleague.store('participant', { ...participant, village: 'บ้านเขา' });
-  await goHome(phone);
-  await openSync(phone);
-  await upload(phone, 'partial');
+  await uploadWithProblems(phone);
   await stop('sync');
   await openProblem(phone, participant.programId);
   await phone.button('sync.way.keep_local').waitFor();
@@ -134,7 +132,7 @@ async function meetConflict(phone, stop, colleague, participant) {
 async function browseMenu(phone, stop) {
   await phone.tap('home.menu');
   await stop('menu');
-  await phone.tap('common.close');
+  await phone.page.getByRole('dialog').click({ position: { x: 1, y: 1 } });
   await openFromMenu(phone, 'donate.title');
   await stop('donate');
   await goHome(phone);

@@ -18,7 +18,7 @@ export function Banner({ tone = 'info', icon, title, text, style, children }) {
     <View
       role={['warning', 'danger'].includes(tone) ? 'alert' : 'status'}
       aria-live="polite"
-      style={[tw`gap-2 rounded-2xl p-3`, { backgroundColor: ground }, style]}
+      style={[tw`gap-3 rounded-2xl p-3`, { backgroundColor: ground }, style]}
     >
       <View style={tw`flex-row gap-2`}>
         <Icon name={icon ?? TONE_ICONS[tone]} color={ink} />

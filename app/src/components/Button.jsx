@@ -10,6 +10,7 @@ const CLEAR = 'transparent';
 const looksIn = ({ colors, tones }) => ({
   primary: { ground: colors.action, ink: colors.onFill },
   secondary: { ground: colors.card, ink: colors.link, edge: colors.link },
+  neutral: { ground: tones.neutral.ground, ink: tones.neutral.ink },
   danger: { ground: tones.danger.fill, ink: colors.onFill },
   plain: { ground: CLEAR, ink: colors.link },
   plainDanger: { ground: CLEAR, ink: colors.error },

@@ -1,14 +1,47 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tw, useTheme } from '../theme/index.js';
+import { Button } from './Button.jsx';
 import { IconDisc } from './Icon.jsx';
 import { Overlay } from './Overlay.jsx';
 import { Text } from './Text.jsx';
 
-/** Shows for as long as it is rendered. Its children are its fields and buttons. */
-export function Dialog({ icon, tone, title, text, onDismiss, children }) {
+/** Side by side with the last at the left, or one under another when they do not fit. */
+const Buttons = ({ buttons }) => (
+  <View style={tw`mt-2 flex-row-reverse flex-wrap gap-3`}>
+    {buttons.map(button => (
+      <Button
+        key={button.label}
+        style={tw`min-w-28 max-w-full grow`}
+        {...button}
+      />
+    ))}
+  </View>
+);
+
+/**
+ * Shows for as long as it is rendered. Its children are its fields, `actions` are the props of its
+ * buttons, and `cancel` renames the button that dismisses it.
+ */
+export function Dialog({
+  icon,
+  tone,
+  title,
+  text,
+  actions,
+  cancel,
+  onDismiss,
+  children,
+}) {
+  const { t } = useTranslation();
   const { styles } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const dismissal = {
+    kind: 'neutral',
+    label: cancel ?? t('common.cancel'),
+    onPress: onDismiss,
+  };
   return (
     <Overlay
       label={title}
@@ -18,14 +51,20 @@ export function Dialog({ icon, tone, title, text, onDismiss, children }) {
         { paddingTop: top + 16, paddingBottom: bottom + 16 },
       ]}
     >
-      <View style={[styles.card, tw`w-full max-w-[400px] shrink rounded-3xl`]}>
+      <View
+        style={[
+          styles.card,
+          styles.raised,
+          tw`w-full max-w-[400px] shrink rounded-[28px]`,
+        ]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-2 p-5`}
+          contentContainerStyle={tw`gap-3 p-6`}
         >
-          <View style={tw`mb-2 items-center gap-2`}>
-            {icon && <IconDisc name={icon} tone={tone} size={56} />}
-            <Text role="heading" variant="heading" style={tw`text-center`}>
+          <View style={tw`items-center gap-2`}>
+            {icon && <IconDisc name={icon} tone={tone} size={80} />}
+            <Text role="heading" variant="title" style={tw`text-center`}>
               {title}
             </Text>
             {!!text && (
@@ -35,6 +74,7 @@ export function Dialog({ icon, tone, title, text, onDismiss, children }) {
             )}
           </View>
           {children}
+          {actions && <Buttons buttons={[...actions, dismissal]} />}
         </ScrollView>
       </View>
     </Overlay>

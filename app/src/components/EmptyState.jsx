@@ -7,8 +7,13 @@ import { Text } from './Text.jsx';
 /** `text` says what to do next, and the children may be buttons that do it. */
 export function EmptyState({ icon, tone = 'neutral', title, text, children }) {
   return (
-    <View style={tw`items-center gap-1 px-4 py-8`}>
-      <IconDisc name={icon} tone={tone} size={80} />
+    <View style={tw`items-center gap-1 px-4 py-6`}>
+      <IconDisc
+        name={icon}
+        tone={tone}
+        size={112}
+        color={tone === 'neutral' ? 'outline' : undefined}
+      />
       <Text role="heading" variant="heading" style={tw`mt-2 text-center`}>
         {title}
       </Text>
@@ -26,12 +31,22 @@ export function Loading() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={tw`grow justify-center p-8`}>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={colors.link}
-      />
+    <View role="status" style={tw`grow items-center justify-center gap-3 p-8`}>
+      <ActivityIndicator aria-hidden size="large" color={colors.link} />
+      <Text color="muted">{t('common.loading')}</Text>
     </View>
+  );
+}
+
+/** Stands in for what a failed query would have shown. */
+export function Unreadable() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.unreadable')}
+      text={t('common.unreadableAdvice')}
+    />
   );
 }

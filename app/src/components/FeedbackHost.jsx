@@ -1,32 +1,26 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
-import { Button } from './Button.jsx';
 import { Dialog } from './Dialog.jsx';
 import { Feedback } from './feedback.js';
 import { Toast } from './Toast.jsx';
 
 function Question({ title, text, action, cancel, danger, icon, onAnswer }) {
-  const { t } = useTranslation();
   return (
     <Dialog
       icon={icon ?? (danger ? 'alert' : 'help')}
       tone={danger ? 'danger' : 'info'}
       title={title}
       text={text}
+      actions={[
+        {
+          kind: danger ? 'danger' : 'primary',
+          label: action,
+          onPress: () => onAnswer(true),
+        },
+      ]}
+      cancel={cancel}
       onDismiss={() => onAnswer(false)}
-    >
-      <Button
-        kind={danger ? 'danger' : 'primary'}
-        label={action}
-        onPress={() => onAnswer(true)}
-      />
-      <Button
-        kind="secondary"
-        label={cancel ?? t('common.cancel')}
-        onPress={() => onAnswer(false)}
-      />
-    </Dialog>
+    />
   );
 }
 

@@ -12,13 +12,13 @@ export function Icon({ name, size = 24, color = 'text', style }) {
   );
 }
 
-export function IconDisc({ name, tone = 'info', size = 44 }) {
+export function IconDisc({ name, tone = 'info', size = 48, color }) {
   const { ground, ink } = useTheme().tones[tone];
   return (
     <Icon
       name={name}
       size={Math.round(size * 0.54)}
-      color={ink}
+      color={color ?? ink}
       style={[
         tw`items-center justify-center rounded-full`,
         { width: size, height: size, backgroundColor: ground },

@@ -15,13 +15,13 @@ export function Screen({ top, footer, scroll = true, scrollRef, children }) {
   const aboveHomeBar = { paddingBottom: bottom };
   return (
     <View style={[styles.page, !footer && aboveHomeBar]}>
-      {top && (
-        <View style={[tw`border-b`, styles.surface, sides]}>
-          <View style={[styles.column, tw`px-4 py-2`]}>
+      <View style={[tw`border-b`, styles.surface, sides]}>
+        {top && (
+          <View style={[styles.column, tw`px-4 pb-2`]}>
             <TightText>{top}</TightText>
           </View>
-        </View>
-      )}
+        )}
+      </View>
       <View style={[tw`flex-1`, sides]}>
         {scroll ? (
           <ScrollView

@@ -1,99 +1,56 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { cleanLine } from '../../../protocol/text.js';
 import { tw, useTheme } from '../theme/index.js';
 import { IconButton } from './Button.jsx';
-import { EmptyState } from './EmptyState.jsx';
-import { Icon } from './Icon.jsx';
-import { ListRow } from './ListRow.jsx';
 import { Overlay } from './Overlay.jsx';
 import { Text } from './Text.jsx';
-import { TextField } from './TextField.jsx';
+import { useSlideIn } from './useSlideIn.js';
 
-/** Rises from the bottom, for as long as it is rendered. */
-export function Sheet({ title, onDismiss, style, children }) {
+const HEIGHT = 480;
+
+// A component of its own, since the overlay mounts it a render later, and only then can it slide.
+function Panel({ title, onDismiss, children }) {
   const { t } = useTranslation();
   const { colors, styles } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
+  const slide = useSlideIn(HEIGHT);
   return (
-    <Overlay
-      label={title}
-      onDismiss={onDismiss}
-      style={[tw`justify-end`, { paddingTop: top + 24 }]}
+    <Animated.View
+      style={[
+        styles.column,
+        tw`shrink gap-2 rounded-t-3xl px-4 pt-3`,
+        { height: HEIGHT, backgroundColor: colors.card, paddingBottom: bottom },
+        slide,
+      ]}
     >
-      <View
-        style={[
-          styles.column,
-          tw`shrink gap-2 rounded-t-3xl px-4 pt-2`,
-          { backgroundColor: colors.card, paddingBottom: bottom + 16 },
-          style,
-        ]}
-      >
-        <View style={[styles.divider, tw`h-1 w-12 self-center rounded-full`]} />
-        <View style={tw`flex-row items-center`}>
-          <Text role="heading" variant="heading" style={tw`flex-1`}>
-            {title}
-          </Text>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onDismiss}
-            style={{ backgroundColor: colors.page }}
-          />
-        </View>
-        {children}
+      <View style={[styles.divider, tw`h-1 w-12 self-center rounded-full`]} />
+      <View style={tw`flex-row items-center`}>
+        <Text role="heading" variant="heading" style={tw`flex-1`}>
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={onDismiss}
+          style={{ backgroundColor: colors.page }}
+        />
       </View>
-    </Overlay>
+      {children}
+    </Animated.View>
   );
 }
 
-const searchable = text => cleanLine(text).toLowerCase();
-
-/** Picks one of a long list of {value, label, detail}. A pick calls `onChange`, then `onDismiss`. */
-export function SearchSheet({ title, options, value, onChange, onDismiss }) {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const wanted = searchable(typed);
-
-  const row = ({ item }) => (
-    <ListRow
-      role="radio"
-      aria-checked={item.value === value}
-      label={item.label}
-      detail={item.detail}
-      right={item.value === value && <Icon name="check" color="link" />}
-      onPress={() => {
-        onChange(item.value);
-        onDismiss();
-      }}
-    />
-  );
-
+/** Rises from the bottom, for as long as it is rendered. */
+export function Sheet(props) {
+  const { top } = useSafeAreaInsets();
   return (
-    <Sheet title={title} onDismiss={onDismiss} style={tw`h-[480px]`}>
-      <TextField
-        hideLabel
-        icon="magnify"
-        label={t('common.search')}
-        placeholder={t('common.search')}
-        value={typed}
-        onChangeText={setTyped}
-      />
-      <FlatList
-        data={options.filter(({ label }) => searchable(label).includes(wanted))}
-        keyExtractor={option => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        renderItem={row}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title={t('common.noMatch')}
-            text={t('common.noMatchAdvice')}
-          />
-        }
-      />
-    </Sheet>
+    <Overlay
+      label={props.title}
+      onDismiss={props.onDismiss}
+      style={[tw`justify-end overflow-hidden`, { paddingTop: top + 24 }]}
+    >
+      <Panel {...props} />
+    </Overlay>
   );
 }

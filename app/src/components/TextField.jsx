@@ -10,6 +10,25 @@ export const DATE_KEYPAD = {
   keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad',
 };
 
+const outlined = (colors, readOnly) => ({
+  mode: 'outlined',
+  placeholderTextColor: colors.outline,
+  outlineColor: readOnly ? colors.border : colors.outline,
+  outlineStyle: tw`rounded-xl`,
+  style: { backgroundColor: readOnly ? colors.page : colors.card },
+});
+
+const underlined = colors => ({
+  mode: 'flat',
+  textColor: colors.onFill,
+  placeholderTextColor: colors.onBrandHint,
+  underlineColor: colors.onFill,
+  activeUnderlineColor: colors.onBrandFocus,
+  underlineStyle: tw`h-0.5`,
+  theme: { colors: { error: colors.onBrandError } },
+  style: { height: 48, paddingHorizontal: 0, backgroundColor: 'transparent' },
+});
+
 /** `icon` stands at its start and `right`, an IconButton, at its end. Other props go to the input. */
 export function TextField({
   label,
@@ -34,7 +53,6 @@ export function TextField({
     >
       <View>
         <TextInput
-          mode="outlined"
           aria-label={label}
           aria-required={required}
           aria-invalid={!!error}
@@ -45,10 +63,7 @@ export function TextField({
           // Participants' details stay out of the keyboard's and the system's suggestions.
           autoComplete="off"
           autoCorrect={false}
-          placeholderTextColor={colors.outline}
-          outlineColor={readOnly ? colors.border : colors.outline}
-          outlineStyle={tw`rounded-xl`}
-          style={{ backgroundColor: readOnly ? colors.page : colors.card }}
+          {...(onBrand ? underlined(colors) : outlined(colors, readOnly))}
           contentStyle={tw.style(
             icon && 'pl-11',
             right && 'pr-12',

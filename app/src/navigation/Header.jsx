@@ -11,7 +11,7 @@ export function Header({ navigation, options, back }) {
   return (
     <View
       style={[
-        tw`flex-row items-center border-b`,
+        tw`flex-row items-center`,
         styles.surface,
         { paddingTop: top, paddingLeft: left + 4, paddingRight: right + 4 },
       ]}

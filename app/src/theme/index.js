@@ -4,7 +4,7 @@ import { paletteFor } from './palette.js';
 import { paperThemeFor } from './paperTheme.js';
 
 export { tw };
-export { FONTS, TYPE } from './type.js';
+export { TYPE } from './type.js';
 
 function themeFor(dark) {
   const palette = paletteFor(dark);
@@ -19,12 +19,13 @@ function themeFor(dark) {
       column: tw`w-full max-w-[640px] self-center`,
       surface,
       card: tw.style('rounded-2xl border', surface),
+      raised: { boxShadow: '0 3px 8px rgba(0, 0, 0, 0.2)' },
       divider: tw.style('h-px', { backgroundColor: colors.border }),
     },
   };
 }
 
-export const LIGHT = themeFor(false);
+const LIGHT = themeFor(false);
 export const DARK = themeFor(true);
 
 export const useTheme = () => (useColorScheme() === 'dark' ? DARK : LIGHT);

@@ -11,6 +11,8 @@ const HUES = {
   success: 'emerald',
   warning: 'amber',
   danger: 'red',
+  // For an action that must not look like a status.
+  accent: 'violet',
 };
 
 export function paletteFor(dark) {
@@ -31,7 +33,9 @@ export function paletteFor(dark) {
     brand: pick('teal-800', 'teal-900'),
     brandGround: pick('teal-50', 'gray-900'),
     brandText: pick('teal-800', 'teal-200'),
+    brandEcho: pick('teal-100', 'gray-800'),
     onBrandMuted: 'teal-100',
+    onBrandHint: 'gray-300',
     onBrandError: 'red-200',
     onBrandFocus: 'teal-400',
   });

@@ -1,5 +1,5 @@
 // Each weight is a family of its own: with a fontWeight too, Android falls back to the system font.
-export const FONTS = {
+const FONTS = {
   regular: 'Sarabun-Regular',
   semibold: 'Sarabun-SemiBold',
   bold: 'Sarabun-Bold',
@@ -16,6 +16,7 @@ export const TYPE = {
   display: face('bold', 26, 40),
   title: face('bold', 20, 32),
   heading: face('bold', 18, 28),
+  strong: face('bold', 16, 26),
   label: face('semibold', 16, 26),
   body: face('regular', 16, 26),
   smallLabel: face('semibold', 14, 22),

@@ -6,12 +6,40 @@ import { tw, useTheme } from '../../theme/index.js';
 import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { Mark } from './Mark.jsx';
 
-/** The mark above a teal sheet. The top is short, so that a keyboard leaves the sheet's first field in view. */
+const ECHO_SIZES = [260, 420, 580];
+
+/** Rings that spread from the top edge, as sound does from a probe. */
+function Echoes() {
+  const { colors } = useTheme();
+  return (
+    <View
+      pointerEvents="none"
+      style={tw`absolute inset-0 items-center overflow-hidden`}
+    >
+      {ECHO_SIZES.map(size => (
+        <View
+          key={size}
+          style={[
+            tw`absolute rounded-full border-[28px]`,
+            {
+              width: size,
+              height: size,
+              top: -size / 2,
+              borderColor: colors.brandEcho,
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The mark above a teal sheet. The top gives way to a keyboard, so that the first field stays in view. */
 export function BrandPage({ title, text, children }) {
   const { t } = useTranslation();
   const { colors, styles } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const sides = { paddingLeft: left + 24, paddingRight: right + 24 };
+  const sides = { paddingLeft: left + 28, paddingRight: right + 28 };
   return (
     <View
       style={[
@@ -19,13 +47,14 @@ export function BrandPage({ title, text, children }) {
         { backgroundColor: colors.brandGround, paddingTop: top },
       ]}
     >
+      <Echoes />
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`grow`}
       >
         <TightText>
-          <View style={[tw`grow justify-center pb-5 pt-10`, sides]}>
+          <View style={[tw`grow-[3] justify-center pb-5 pt-10`, sides]}>
             <View style={tw`flex-row items-center justify-center gap-3`}>
               <Mark size={64} />
               <View style={tw`shrink`}>
@@ -44,8 +73,8 @@ export function BrandPage({ title, text, children }) {
         </TightText>
         <View
           style={[
-            tw`grow-[2] rounded-t-[40px] pt-5`,
-            { backgroundColor: colors.brand, paddingBottom: bottom + 12 },
+            tw`grow rounded-t-[44px] pt-6`,
+            { backgroundColor: colors.brand, paddingBottom: bottom + 16 },
             sides,
           ]}
         >

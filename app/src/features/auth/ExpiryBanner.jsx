@@ -6,7 +6,7 @@ import { WARNING_DAYS } from '../../session/publicState.js';
 import { selectSession } from '../../store/sessionSlice.js';
 
 /** Shows in the session's last days, while the user can still get online. */
-export function ExpiryBanner({ style }) {
+export function ExpiryBanner() {
   const { t } = useTranslation();
   const { session } = useServices();
   const { daysLeft } = useSelector(selectSession);
@@ -17,7 +17,6 @@ export function ExpiryBanner({ style }) {
       icon="timer-sand"
       title={t('auth.expiresSoon', { count: daysLeft })}
       text={t('auth.expiresSoonAdvice')}
-      style={style}
     >
       <Button
         kind="secondary"

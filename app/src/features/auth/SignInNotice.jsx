@@ -12,6 +12,8 @@ const REFUSALS = {
   unreachable: 'auth.unreachable',
   timeout: 'auth.unreachable',
   bad_reply: 'auth.badReply',
+  site_lost: 'auth.siteLost',
+  records_lost: 'auth.recordsLost',
 };
 
 const refusalKey = error =>
@@ -42,7 +44,10 @@ export function SignInNotice({ error }) {
       </Banner>
     );
   }
-  if (error) return <Banner tone="danger" text={t(refusalKey(error))} />;
+  if (error) {
+    const text = t(refusalKey(error), { siteId: error.siteId });
+    return <Banner tone="danger" text={text} />;
+  }
   return (
     <>
       {notice && (

@@ -51,8 +51,8 @@ export function SignInScreen() {
       <SignInNotice error={error} />
       <TextField
         onBrand
-        icon="email-outline"
         label={t('auth.email')}
+        placeholder={t('auth.emailHint')}
         error={problemOf('email')}
         value={email}
         onChangeText={setEmail}
@@ -66,8 +66,8 @@ export function SignInScreen() {
       <TextField
         onBrand
         ref={passwordField}
-        icon="lock-outline"
         label={t('auth.password')}
+        placeholder={t('auth.passwordHint')}
         error={problemOf('password')}
         value={password}
         onChangeText={setPassword}
@@ -79,7 +79,7 @@ export function SignInScreen() {
         right={
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            color="muted"
+            color="onFill"
             label={t(revealed ? 'auth.hidePassword' : 'auth.showPassword')}
             onPress={() => setRevealed(!revealed)}
           />
@@ -90,7 +90,7 @@ export function SignInScreen() {
         label={t('auth.signIn')}
         busy={busy}
         onPress={signIn}
-        style={tw`mt-2`}
+        style={tw`mt-3 py-3.5`}
       />
       {canGoBack && (
         <Button

@@ -1,51 +1,14 @@
 import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, View } from 'react-native';
-import {
-  Icon,
-  IconButton,
-  Screen,
-  Tappable,
-  Text,
-  TextField,
-} from '../../components/index.js';
+import { Screen, SearchField } from '../../components/index.js';
 import { tw } from '../../theme/index.js';
 import { HomeMenu } from './HomeMenu.jsx';
+import { ListHeading } from './ListHeading.jsx';
 import { NobodyListed } from './NobodyListed.jsx';
 import { Overview } from './Overview.jsx';
 import { PersonRow } from './PersonRow.jsx';
 import { usePeople } from './usePeople.js';
-
-function ListHeading({ list, total, onChange }) {
-  const { t } = useTranslation();
-  const isOn = list === 'suspected';
-  return (
-    <View
-      style={tw`-mb-2 flex-row flex-wrap items-center justify-between gap-x-3`}
-    >
-      <Text role="heading" variant="heading">
-        {t(`home.${list}`)}
-        {total > 0 && ` (${total})`}
-      </Text>
-      <Tappable
-        role="switch"
-        aria-checked={isOn}
-        aria-label={t('home.showSuspected')}
-        onPress={() => onChange(isOn ? 'worklist' : 'suspected')}
-        style={tw`flex-row items-center gap-1`}
-      >
-        <Text variant="smallLabel" color={isOn ? 'error' : 'muted'}>
-          {t('home.showSuspected')}
-        </Text>
-        <Icon
-          name={isOn ? 'toggle-switch' : 'toggle-switch-off-outline'}
-          size={44}
-          color={isOn ? 'error' : 'muted'}
-        />
-      </Tappable>
-    </View>
-  );
-}
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -72,25 +35,11 @@ export default function HomeScreen({ navigation }) {
     <Screen
       scroll={false}
       top={
-        <TextField
-          hideLabel
-          icon="magnify"
+        <SearchField
           label={t('home.search')}
           placeholder={t('home.searchHint')}
-          enterKeyHint="search"
-          autoCapitalize="none"
           value={typed}
           onChangeText={setTyped}
-          right={
-            !!typed && (
-              <IconButton
-                icon="close-circle"
-                color="muted"
-                label={t('home.clearSearch')}
-                onPress={() => setTyped('')}
-              />
-            )
-          }
         />
       }
     >

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { parseProgramId } from '../../../../protocol/identifiers.js';
-import { Button, EmptyState, Loading } from '../../components/index.js';
+import {
+  Button,
+  EmptyState,
+  Loading,
+  Unreadable,
+} from '../../components/index.js';
 
 const ICONS = {
   worklist: 'clipboard-list-outline',
@@ -12,16 +17,7 @@ const ICONS = {
 export function NobodyListed({ list, search, people }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (people.error) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('participants.unreadable')}
-        text={t('home.restart')}
-      />
-    );
-  }
+  if (people.error) return <Unreadable />;
   if (!people.rows) return <Loading />;
 
   const programId = parseProgramId(search).value;

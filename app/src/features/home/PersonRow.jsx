@@ -1,12 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import {
-  Icon,
-  IconDisc,
-  Pill,
-  Tappable,
-  Text,
-} from '../../components/index.js';
+import { IconDisc, Pill, Tappable, Text } from '../../components/index.js';
 import { tw, useTheme } from '../../theme/index.js';
 import { describeValue, fullName } from '../../utils/describeRecord.js';
 import { useWords } from '../../utils/useWords.js';
@@ -19,6 +13,8 @@ const STEP_LOOKS = {
   finish_visit: { tone: 'warning', icon: 'pencil' },
   done: { tone: 'success', icon: 'check' },
 };
+
+const FIGURES = { M: 'human-male', F: 'human-female' };
 
 /** The birth date and village tell namesakes apart. */
 export const PersonRow = memo(function Row({ person, onOpen }) {
@@ -33,31 +29,37 @@ export const PersonRow = memo(function Row({ person, onOpen }) {
       onPress={() => onOpen(person.id)}
       style={[
         styles.card,
-        tw`flex-row items-center gap-3 py-3 pl-3 pr-1`,
+        tw`flex-row items-center gap-3 rounded-xl p-3`,
         suspected && { borderColor: colors.error },
       ]}
     >
-      <IconDisc name="account" tone={suspected ? 'danger' : 'info'} />
-      <View style={tw`flex-1`}>
-        <Text variant="label">{fullName(person)}</Text>
-        <Text variant="small" color="muted">
-          {person.programId} · {born}
-        </Text>
-        <Text variant="small" color="muted">
-          {person.village} · {person.district}
-        </Text>
-        <View style={tw`mt-1 flex-row flex-wrap gap-1.5`}>
-          {suspected && <SuspectedPill />}
+      <IconDisc
+        name={FIGURES[person.sex]}
+        tone={suspected ? 'danger' : 'info'}
+      />
+      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
+        <View style={tw`max-w-full grow`}>
+          <Text variant="strong">{fullName(person)}</Text>
+          <Text variant="small" color="muted">
+            {person.programId} · {born}
+          </Text>
+          <Text variant="small" color="muted">
+            {person.village} · {person.district}
+          </Text>
+        </View>
+        <View
+          style={tw`max-w-full grow flex-row flex-wrap justify-end gap-1.5`}
+        >
+          <SyncPill state={person.syncState} />
           {!(suspected && nextStep === 'done') && (
             <Pill
               {...STEP_LOOKS[nextStep]}
               label={words.t(`home.step.${nextStep}`)}
             />
           )}
-          <SyncPill state={person.syncState} />
+          {suspected && <SuspectedPill />}
         </View>
       </View>
-      <Icon name="chevron-right" color="muted" />
     </Tappable>
   );
 });

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Image, PanResponder, View } from 'react-native';
 import { tw, useTheme } from '../../theme/index.js';
+import { CropEdges } from './CropEdges.jsx';
 import { inPixels, withEdgeMoved } from './cropFrame.js';
 
 const HANDLE = 56;
@@ -46,6 +47,7 @@ function Handle(props) {
   };
   return (
     <View
+      aria-hidden
       testID={`crop-${down}-${across}`}
       style={[tw`absolute items-center justify-center`, place]}
       {...responder.panHandlers}
@@ -79,14 +81,13 @@ export function Cropper({ picture, frame, onChange }) {
   };
   return (
     <View
-      aria-hidden
       style={tw`items-center`}
       onLayout={({ nativeEvent: { layout } }) =>
         layout.width > 0 && setRoom(layout.width)
       }
     >
       <View style={{ padding: MARGIN }}>
-        <View pointerEvents="none" style={size}>
+        <View aria-hidden pointerEvents="none" style={size}>
           <Image
             source={{ uri: picture.uri }}
             resizeMethod="resize"
@@ -100,6 +101,7 @@ export function Cropper({ picture, frame, onChange }) {
             ]}
           />
         </View>
+        <CropEdges frame={frame} onChange={onChange} thickness={MARGIN} />
         {CORNERS.map(([across, down]) => (
           <Handle
             key={across + down}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  Loading,
+  EmptyState,
+  PendingScreen,
   Screen,
   useConfirm,
 } from '../../components/index.js';
@@ -19,7 +20,11 @@ export default function ImageEditScreen({ route }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { images } = usePhone();
-  const { data: image, loading } = useLiveQuery(
+  const {
+    data: image,
+    loading,
+    error,
+  } = useLiveQuery(
     async phone =>
       (await phone.images.list(visitId)).find(({ id }) => id === imageId),
     [visitId, imageId],
@@ -39,10 +44,14 @@ export default function ImageEditScreen({ route }) {
       await images.remove(imageId).then(leave, setFailure);
   }
 
+  if (!image && (loading || error)) return <PendingScreen error={error} />;
   if (!image) {
     return (
       <Screen>
-        {loading ? <Loading /> : <Banner text={t('images.error.not_found')} />}
+        <EmptyState
+          icon="image-off-outline"
+          title={t('images.error.not_found')}
+        />
       </Screen>
     );
   }

@@ -100,7 +100,7 @@ export default function ImagesScreen({ navigation, route: { params } }) {
             ? formatDay(examDate, i18n.language)
             : t('fields.type.visit')}
         </Text>
-        <Text color="muted">
+        <Text testID="image-count" color="muted">
           {t('images.count', {
             held: images.length,
             most: LIMITS.imagesPerVisit,

@@ -36,7 +36,7 @@ function TopBar({ hint, onClose }) {
         color="onFill"
         label={t('common.close')}
         onPress={onClose}
-        style={tw`bg-white/20`}
+        style={tw`border border-white/40 bg-black/40`}
       />
       <TightText>
         <View style={tw`flex-1 items-center`}>
@@ -160,20 +160,15 @@ export default function ScanScreen({ navigation }) {
           icon="account-question"
           title={t('scan.unknownTitle', { id: unknownId })}
           text={t('scan.unknownText')}
+          actions={[
+            {
+              label: t('scan.register'),
+              onPress: () =>
+                leaveFor('ParticipantForm', { programId: unknownId }),
+            },
+          ]}
           onDismiss={() => setUnknownId(null)}
-        >
-          <Button
-            label={t('scan.register')}
-            onPress={() =>
-              leaveFor('ParticipantForm', { programId: unknownId })
-            }
-          />
-          <Button
-            kind="secondary"
-            label={t('common.cancel')}
-            onPress={() => setUnknownId(null)}
-          />
-        </Dialog>
+        />
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import {
 } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
 import { runSync } from '../../store/syncSlice.js';
+import { problemCount } from './problemCount.js';
 import { ProblemView } from './ProblemView.jsx';
 
 /** The problem that was opened, and after it the next one that was not skipped. */
@@ -18,8 +19,7 @@ async function currentProblem({ problems, sync }, id, skipped) {
   const problem = isDue(opened)
     ? opened
     : (await problems.list(skipped.length + 1)).find(isDue);
-  const { conflicts, refusals, failed } = await sync.status();
-  return { problem, left: conflicts + refusals + failed };
+  return { problem, left: problemCount(await sync.status()) };
 }
 
 export default function ConflictScreen({ navigation, route }) {

@@ -46,17 +46,12 @@ export function SamePeople() {
           icon="account-multiple-check"
           title={t('sync.samePeople.question', { count: asked.length })}
           text={t('sync.samePeople.consequence')}
+          actions={['keep_server', 'keep_local'].map(way => ({
+            label: t(`sync.way.${way}`),
+            onPress: () => settleAll(way),
+          }))}
           onDismiss={close}
-        >
-          {['keep_server', 'keep_local'].map(way => (
-            <Button
-              key={way}
-              label={t(`sync.way.${way}`)}
-              onPress={() => settleAll(way)}
-            />
-          ))}
-          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
-        </Dialog>
+        />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Loading, Screen } from '../../components/index.js';
+import { Button, Loading, Screen, Unreadable } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
+import { problemCount } from './problemCount.js';
 import { ProblemsCard } from './ProblemsCard.jsx';
 import { SyncCard } from './SyncCard.jsx';
 import { SyncLogCard } from './SyncLogCard.jsx';
@@ -22,14 +23,12 @@ export default function SyncScreen({ navigation }) {
 
   return (
     <Screen footer={home}>
-      {error && <Banner tone="danger" text={t('common.failed')} />}
+      {error && <Unreadable />}
       {!status && !error && <Loading />}
       {status && (
         <>
           <SyncCard status={status} />
-          <ProblemsCard
-            total={status.conflicts + status.refusals + status.failed}
-          />
+          <ProblemsCard total={problemCount(status)} />
           <SyncLogCard />
         </>
       )}

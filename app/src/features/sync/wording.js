@@ -35,7 +35,7 @@ export function describeSync({ direction, result, message }, t) {
   const lines = [
     message.error && t(errorKey(message.error)),
     message.restored && t('sync.restored'),
-    counts.join(' · '),
+    ...counts,
   ].filter(Boolean);
   return {
     tone: TONES[result],

@@ -3,7 +3,9 @@ export default {
     tagline: 'คัดกรองมะเร็งท่อน้ำดี',
     signIn: 'เข้าสู่ระบบ',
     email: 'อีเมล',
+    emailHint: 'อีเมลที่ใช้ลงทะเบียน',
     password: 'รหัสผ่าน',
+    passwordHint: 'รหัสผ่านของคุณ',
     showPassword: 'แสดงรหัสผ่าน',
     hidePassword: 'ซ่อนรหัสผ่าน',
     accountsNote:
@@ -18,6 +20,10 @@ export default {
     badReply:
       'คำตอบที่ได้ไม่ได้มาจากเซิร์ฟเวอร์ของโครงการ หาก Wi-Fi นี้มีหน้าล็อกอิน ให้ล็อกอินก่อนแล้วลองอีกครั้ง',
     serverFault: 'เซิร์ฟเวอร์ขัดข้อง โปรดลองอีกครั้งในอีกสักครู่',
+    siteLost:
+      'เซิร์ฟเวอร์ถูกกู้คืนและไม่มีหน่วยของเครื่องนี้แล้ว ข้อมูลในเครื่องยังอยู่ครบ โปรดขอให้ผู้ดูแลโครงการเพิ่มหน่วยอีกครั้งด้วยรหัสนี้: {{siteId}}',
+    recordsLost:
+      'เครื่องนี้มีข้อมูลของหน่วยอื่นที่หายไปจากเซิร์ฟเวอร์ ต้องให้เจ้าหน้าที่ของหน่วยนั้นเข้าสู่ระบบในเครื่องนี้และซิงก์ก่อน',
     notice: {
       expired: 'ครบ 30 วันนับจากการเข้าสู่ระบบครั้งล่าสุดแล้ว',
       revoked: 'การเข้าสู่ระบบบนเครื่องนี้สิ้นสุดแล้ว',
@@ -59,7 +65,9 @@ export default {
     tagline: 'Bile duct cancer screening',
     signIn: 'Sign in',
     email: 'E-mail',
+    emailHint: 'The address you applied with',
     password: 'Password',
+    passwordHint: 'Your password',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     accountsNote:
@@ -75,6 +83,10 @@ export default {
     badReply:
       'The answer did not come from the program’s server. If this Wi-Fi has a login page, use it first, then try again.',
     serverFault: 'The server has a problem. Try again in a moment.',
+    siteLost:
+      'The server was restored and no longer knows this phone’s site. The records on this phone are safe. Ask the administrator to add the site again with this ID: {{siteId}}',
+    recordsLost:
+      'This phone holds another site’s records that the server has lost. Someone from that site must sign in here and sync first.',
     notice: {
       expired: 'It is 30 days since you signed in',
       revoked: 'Your sign-in on this phone has ended',

@@ -5,7 +5,6 @@ export default {
     greeting: 'สวัสดี {{name}}',
     search: 'ค้นหาด้วยรหัส ชื่อ หรือเลขบัตรประชาชน 4 ตัวท้าย',
     searchHint: 'รหัส ชื่อ หรือเลขบัตร 4 ตัวท้าย',
-    clearSearch: 'ล้างคำค้น',
     scan: 'สแกน QR',
     newParticipant: 'ลงทะเบียนใหม่',
     pending: 'รอส่ง {{count}}',
@@ -33,7 +32,6 @@ export default {
       suspected: 'ซิงก์ข้อมูลเพื่อดูผลจากเครื่องอื่น',
       search: 'พิมพ์รหัสให้ครบ ชื่อบางส่วน หรือเลขบัตร 4 ตัวท้าย',
     },
-    restart: 'โปรดปิดแอปแล้วเปิดใหม่',
   },
   en: {
     title: 'Home',
@@ -41,7 +39,6 @@ export default {
     greeting: 'Hello, {{name}}',
     search: 'Search by ID, name or the last 4 digits of the national ID',
     searchHint: 'ID, name or last 4 of ID card',
-    clearSearch: 'Clear the search',
     scan: 'Scan QR',
     newParticipant: 'New participant',
     pending: '{{count}} pending',
@@ -71,6 +68,5 @@ export default {
       search:
         'Type the whole ID, part of the name, or the last 4 digits of the national ID.',
     },
-    restart: 'Close the app and open it again.',
   },
 };
