@@ -21,6 +21,8 @@ export const loginRequest = z.object({
   password: z.string().min(1, 'required').max(LIMITS.passwordLength),
   deviceId: line().nullish(),
   deviceName: line().nullish(),
+  // What the phone holds, which a sign-in at another site would wipe.
+  holds: z.object({ siteId: key, seen: commit.nullish() }).nullish(),
 });
 
 export const sessionQuery = z.object({ unsent: countInQuery.optional() });
