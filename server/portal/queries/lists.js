@@ -28,10 +28,13 @@ export function matching(typed, table) {
   const text = sql.ref(`${table}.searchText`);
   const line = cleanLine(typed);
   if (!line) return sql`true`;
+  const words = line.split(' ');
   const conditions = [
-    ...line.split(' ').map(word => sql`strpos(${text}, lower(${word})) > 0`),
-    // This one follows from the others, and lets the index be used.
-    sql`pieces_of(${text}) @> pieces_of(lower(${line}))`,
+    ...words.map(word => sql`strpos(${text}, lower(${word})) > 0`),
+    // This one follows from the others, and lets an index be used.
+    words.some(word => [...word].length > 1)
+      ? sql`pieces_of(${text}) @> pieces_of(lower(${line}))`
+      : sql`letters_of(${text}) @> letters_of(lower(${words.join('')}))`,
   ];
   return sql.join(conditions, sql` and `);
 }

@@ -20,7 +20,7 @@ const change = (table, id, values) =>
   );
 
 test('words of any length are found inside a name or an address, in any order', async () => {
-  for (const search of ['รุณ', 'ณี', 'SITE-B ณ', 'b.example อรุณี']) {
+  for (const search of ['รุณ', 'ณี', 'ณ', 'ณ B', 'SITE-B ณ', 'b.example อรุณี']) {
     assert.deepEqual(await people(search), [officerB.id], search);
   }
   assert.deepEqual(await people('อรุณี site-a'), []);
