@@ -54,6 +54,9 @@ export async function tourPortal({ page, portal, server, lang }, look) {
   await visit('sites', '/sites');
   await visit('site', '/sites/site-a', { done: 'site_saved' });
   await visit('new-site', '/sites/new');
+  await page.click('summary');
+  await page.fill('#formerId', 'cut-short');
+  await send('lost-site-refused');
   await visit('trail', '/trail');
   await visit('record', '/trail', { record: '1' });
   await visit('trail-refused', '/trail', { person: 'site-a.example', to: 'x' });

@@ -25,6 +25,13 @@ const blockUnder = heading =>
     MANUAL,
   )[1];
 
+const psql = (url, heading, ...options) =>
+  execFileSync(
+    join(findPostgresFolder(), 'psql'),
+    ['-X', '-v', 'ON_ERROR_STOP=1', ...options, url],
+    { input: blockUnder(heading), encoding: 'utf8' },
+  );
+
 /** A new PostgreSQL and an empty data folder, set up as the manual says. */
 async function newMachine(t) {
   const cluster = await startScratchPostgres();
@@ -33,11 +40,7 @@ async function newMachine(t) {
     urlWith(cluster.url, { username, pathname: 'cca_capture' });
   const { env, folder } = makeSettings(loginOf('cca_server'));
   env.OWNER_DATABASE_URL = loginOf('cca_owner');
-  execFileSync(
-    join(findPostgresFolder(), 'psql'),
-    ['-X', '-v', 'ON_ERROR_STOP=1', cluster.superuserUrl],
-    { input: blockUnder('The database') },
-  );
+  psql(cluster.superuserUrl, 'The database');
 
   symlinkSync(CLI, join(folder, 'cca-capture'));
   const PATH = [folder, findPostgresFolder(), process.env.PATH].join(delimiter);
@@ -107,6 +110,14 @@ test("the manual's setup, backup and restore bring a program back on a new machi
   await officer.store('participant', newParticipant(officer));
   const lostCursor = (await officer.download()).cursor;
   await before.stop();
+  const since = new Date().toISOString();
+  await runCommand(['admin', 'remove', 'a@test.example'], old.env);
+  const decided = psql(
+    old.env.OWNER_DATABASE_URL,
+    'What was decided since the backup',
+    `--set=since=${since}`,
+  );
+  assert.match(decided, /administrator_removed \| a@test.example[^]*\(1 row\)/);
 
   const fresh = await newMachine(t);
   fresh.follow('Restore', places);
@@ -143,4 +154,25 @@ test("the manual's setup, backup and restore bring a program back on a new machi
     await addSiteWithOfficer(fresh.env.OWNER_DATABASE_URL, 'two'),
   );
   assert.deepEqual((await stranger.download()).participants, []);
+});
+
+test('the backup and the restore also work with one login', async t => {
+  const machines = [await newMachine(t), await newMachine(t)];
+  for (const { env } of machines) {
+    env.DATABASE_URL = env.OWNER_DATABASE_URL;
+    delete env.OWNER_DATABASE_URL;
+  }
+  const [old, fresh] = machines;
+  await runCommand(['admin', 'add', 'a@test.example'], old.env);
+  const places = {
+    BACKUP: join(old.folder, 'backup'),
+    KEY_FILE: join(old.folder, 'key'),
+  };
+  old.follow('The key', places);
+  old.follow('Back up', places);
+  fresh.follow('Restore', places);
+  assert.deepEqual(
+    await query(fresh.env.DATABASE_URL, 'select email from users'),
+    [{ email: 'a@test.example' }],
+  );
 });
