@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { hasProblems } from '../../../../protocol/problems.js';
 import { ruleProblems } from '../../../../protocol/recordRules.js';
 import { watchForeground } from '../../device/foreground';
+import { useLeaveGuard } from '../../hooks/index.js';
 import {
   chooseAnswers,
   isSafeToLeave,
@@ -13,7 +14,6 @@ import {
 } from './formThunks.js';
 import { unreadableTexts } from './typedAnswers.js';
 import { useFieldScroll } from './useFieldScroll.js';
-import { useLeaveGuard } from './useLeaveGuard.js';
 
 const TYPING_PAUSE_MS = 400;
 

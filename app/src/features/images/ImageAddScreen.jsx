@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Screen, Text } from '../../components/index.js';
 import { clearTemporaryPictures } from '../../device/files';
 import { makeJpeg } from '../../device/resize';
-import { usePhone } from '../../hooks/index.js';
+import { useLeaveGuard, usePhone } from '../../hooks/index.js';
 import { PersonStrip } from '../participants/PersonStrip.jsx';
 import { Cropper } from './Cropper.jsx';
 import { inPixels, WHOLE } from './cropFrame.js';
 import { DescriptionFields } from './DescriptionFields.jsx';
-import { useLeaveQuestion } from './useLeaveQuestion.js';
 import { imageErrorKey } from './wording.js';
 
 export default function ImageAddScreen({ route }) {
   const { visitId, person, picture } = route.params;
   const { t } = useTranslation();
   const phone = usePhone();
-  const leave = useLeaveQuestion(true);
+  const leave = useLeaveGuard(true);
   const scroller = useRef(null);
   const [id] = useState(() => phone.newId());
   const [frame, setFrame] = useState(WHOLE);

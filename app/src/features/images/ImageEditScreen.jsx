@@ -8,11 +8,10 @@ import {
   Screen,
   useConfirm,
 } from '../../components/index.js';
-import { useLiveQuery, usePhone } from '../../hooks/index.js';
+import { useLeaveGuard, useLiveQuery, usePhone } from '../../hooks/index.js';
 import { PersonStrip } from '../participants/PersonStrip.jsx';
 import { DescriptionFields } from './DescriptionFields.jsx';
 import { Picture } from './Picture.jsx';
-import { useLeaveQuestion } from './useLeaveQuestion.js';
 import { imageErrorKey } from './wording.js';
 
 export default function ImageEditScreen({ route }) {
@@ -31,7 +30,7 @@ export default function ImageEditScreen({ route }) {
   );
   const [changes, setChanges] = useState(null);
   const [failure, setFailure] = useState(null);
-  const leave = useLeaveQuestion(!!changes);
+  const leave = useLeaveGuard(!!changes);
 
   async function remove() {
     const question = {

@@ -3,10 +3,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useConfirm, useToast } from '../../components/index.js';
-import { usePhone } from '../../hooks/index.js';
+import { useLeaveGuard, usePhone } from '../../hooks/index.js';
 import { formChanged, problemsFound } from '../../store/formSlice.js';
 import { useFieldScroll } from '../forms/useFieldScroll.js';
-import { useLeaveGuard } from '../forms/useLeaveGuard.js';
 
 /** What the participant form shows and does. `form.initial` holds its texts as it opened. */
 export function useRegistration(key, form) {
