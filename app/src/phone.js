@@ -24,6 +24,12 @@ export async function openPhone({ db, files, api, now = Date.now, sleep }) {
   return {
     /** The site that this database belongs to, or null while it is new. */
     siteId: () => store.facts.siteId ?? null,
+    /** What a sign-in at another site would wipe: the site, and the newest commit seen there. */
+    holds: () =>
+      store.facts.siteId && {
+        siteId: store.facts.siteId,
+        seen: store.facts.seen,
+      },
     unsentCount: async () => (await outboxCounts(store)).unsent,
 
     async useSession({ user, site, siteKey }) {

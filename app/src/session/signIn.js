@@ -67,9 +67,14 @@ export function signInSteps(core, { deviceName, check }) {
     /** Rejects with the ApiError if the server refuses or cannot be reached. */
     async signIn({ email, password }) {
       const deviceId = await vault.deviceId();
+      const holds = await storage.phone.holds();
       const reply = await core
         .apiWith(null)
-        .login({ email, password, deviceId, deviceName });
+        .login({ email, password, deviceId, deviceName, holds })
+        .catch(error => {
+          // An administrator needs it to add a lost site again.
+          throw Object.assign(error, { siteId: holds?.siteId });
+        });
       const time = timeFromServer(reply.serverTime, core.now());
       await inTurn(() => receive({ reply, time })).catch(error => {
         core.endToken(reply.token);
