@@ -24,6 +24,7 @@ NetInfo.configure({
   },
 });
 
+/** Whether our server answers. */
 export function watchNetwork(listener) {
   listeners.add(listener);
   listener(online);
@@ -36,3 +37,9 @@ export function watchNetwork(listener) {
     stop();
   };
 }
+
+/** Whether the phone is on any network, even one that does not reach our server. */
+export const watchConnection = listener =>
+  NetInfo.addEventListener(({ isConnected }) =>
+    listener(isConnected !== false),
+  );

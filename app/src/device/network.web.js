@@ -6,3 +6,5 @@ export function watchNetwork(listener) {
   report();
   return () => watching.abort();
 }
+
+export const watchConnection = watchNetwork;

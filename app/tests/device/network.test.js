@@ -9,7 +9,7 @@ NativeModules.RNCNetInfo = {
   removeListeners() {},
   getCurrentState: async () => ({ type: 'none', isConnected: false }),
 };
-const { watchNetwork } = require('../../src/device/network');
+const { watchConnection, watchNetwork } = require('../../src/device/network');
 
 let seen;
 let stop;
@@ -52,4 +52,14 @@ test('is offline on Wi-Fi that does not reach our server, until it does', async 
   expect(seen).toEqual([false]);
   await jest.advanceTimersByTimeAsync(10000);
   expect(seen).toEqual([false, true]);
+});
+
+test('is connected on Wi-Fi that does not reach our server', async () => {
+  fetch.mockRejectedValue(new TypeError('Network request failed'));
+  const listener = jest.fn();
+  const stopWatching = watchConnection(listener);
+  expect(listener).toHaveBeenLastCalledWith(false);
+  await systemSays({ isConnected: true });
+  expect(listener).toHaveBeenLastCalledWith(true);
+  stopWatching();
 });

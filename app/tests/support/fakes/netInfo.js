@@ -4,10 +4,14 @@ import { state } from './state.js';
 const listeners = new Set();
 
 const tell = listener =>
-  listener({ isConnected: state.online, isInternetReachable: state.online });
+  listener({
+    isConnected: state.online || state.connected,
+    isInternetReachable: state.online,
+  });
 
-export function setOnline(online) {
-  state.online = online;
+/** `online` is whether our server answers. With `connected`, a network is there even when it does not. */
+export function setOnline(online, { connected = false } = {}) {
+  Object.assign(state, { online, connected });
   listeners.forEach(tell);
 }
 

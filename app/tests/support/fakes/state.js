@@ -16,6 +16,7 @@ export function resetState() {
     secrets: new Map(),
     keychainError: null,
     online: true,
+    connected: false,
     cameraPermission: 'not-determined',
     allowsCamera: true,
     hasCamera: true,
