@@ -3,8 +3,7 @@ import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { LIMITS } from '../../../../protocol/limits.js';
-import { Button, Dialog, TextField, useToast } from '../../components/index.js';
+import { Button, useToast } from '../../components/index.js';
 import { tw } from '../../theme/index.js';
 import {
   completeForm,
@@ -14,12 +13,11 @@ import {
   saveAnswers,
 } from './formThunks.js';
 import { Filling } from './questions.jsx';
+import { ReopenQuestion } from './ReopenQuestion.jsx';
 
 function ReopenButton({ onReopen }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const [reason, setReason] = useState('');
-  const close = () => setAsking(false);
   return (
     <>
       <Button
@@ -28,24 +26,10 @@ function ReopenButton({ onReopen }) {
         onPress={() => setAsking(true)}
       />
       {isAsking && (
-        <Dialog
-          title={t('forms.reopenTitle')}
-          text={t('forms.reopenText')}
-          onDismiss={close}
-        >
-          <TextField
-            label={t('forms.reopenReason')}
-            maxLength={LIMITS.reasonLength}
-            value={reason}
-            onChangeText={setReason}
-            style={tw`mb-2`}
-          />
-          <Button
-            label={t('forms.reopenConfirm')}
-            onPress={() => onReopen(reason)}
-          />
-          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
-        </Dialog>
+        <ReopenQuestion
+          onReopen={onReopen}
+          onDismiss={() => setAsking(false)}
+        />
       )}
     </>
   );

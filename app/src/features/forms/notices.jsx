@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { isSubmitted } from '../../../../protocol/formStatus.js';
 import { Banner, Button } from '../../components/index.js';
+import { OpenSyncButton } from '../participants/OpenSyncButton.jsx';
 import { saveAnswers } from './formThunks.js';
+
+const SETTLED_BY_SYNC = ['conflict', 'awaitsAnswer'];
 
 function noticeFor(record) {
   if (record.deletedAt) return ['discarded', 'warning'];
@@ -23,7 +26,9 @@ export function FormNotice({ record }) {
       tone={tone}
       icon={tone === 'info' ? 'lock' : undefined}
       text={t(`forms.notice.${name}`)}
-    />
+    >
+      {SETTLED_BY_SYNC.includes(name) && <OpenSyncButton />}
+    </Banner>
   );
 }
 

@@ -7,12 +7,14 @@ import {
   Card,
   FactGrid,
   Screen,
+  Tile,
+  TileRow,
 } from '../../components/index.js';
 import { tw } from '../../theme/index.js';
 import { describeField, describeValue } from '../../utils/describeRecord.js';
 import { useWords } from '../../utils/useWords.js';
 import { useSecondVisitQuestion } from '../forms/useSecondVisitQuestion.js';
-import { Tile, TileRow } from '../home/Tile.jsx';
+import { OpenSyncButton } from './OpenSyncButton.jsx';
 import { PersonStrip } from './PersonStrip.jsx';
 import { StatusPill, SyncPill } from './pills.jsx';
 import { PersonPending, usePerson } from './usePerson.jsx';
@@ -20,7 +22,7 @@ import { VisitList } from './VisitList.jsx';
 
 const FACTS = ['birthDate', 'sex', 'village', 'district', 'province', 'phone'];
 
-function Alerts({ person, onSync }) {
+function Alerts({ person }) {
   const words = useWords();
   const { t } = words;
   const suspected = person.visits.find(isSuspected);
@@ -40,11 +42,7 @@ function Alerts({ person, onSync }) {
       )}
       {hasConflict && (
         <Banner tone="warning" text={t('participants.inConflict')}>
-          <Button
-            kind="secondary"
-            label={t('home.openSync')}
-            onPress={onSync}
-          />
+          <OpenSyncButton />
         </Banner>
       )}
     </>
@@ -87,11 +85,11 @@ export default function ParticipantDetailScreen({ route, navigation }) {
         />
       }
     >
-      <Alerts person={person} onSync={() => navigation.navigate('Sync')} />
+      <Alerts person={person} />
       <TileRow>
         <Tile
           icon="clipboard-text"
-          tone="success"
+          tone="accent"
           label={t('participants.baseline')}
           detail={!baseline && t('participants.notStarted')}
           onPress={() => go('BaselineForm')}

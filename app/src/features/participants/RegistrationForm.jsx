@@ -6,7 +6,6 @@ import {
   Choice,
   ChoiceRow,
   DATE_KEYPAD,
-  Dialog,
   Field,
   ListRow,
   Screen,
@@ -15,11 +14,11 @@ import {
 import { tw } from '../../theme/index.js';
 import {
   answerOptions,
-  describeValue,
   fieldLabel,
   fullName,
 } from '../../utils/describeRecord.js';
 import { useWords } from '../../utils/useWords.js';
+import { AlreadyHere } from './AlreadyHere.jsx';
 import { BirthDateEcho } from './BirthDateEcho.jsx';
 import { PersonStrip } from './PersonStrip.jsx';
 import { PlaceFields } from './PlaceFields.jsx';
@@ -27,38 +26,6 @@ import { useNextKey } from './useNextKey.js';
 import { useRegistration } from './useRegistration.js';
 
 const DIGITS = { inputMode: 'numeric' };
-
-function AlreadyHere({ participant, saveAnyway, onOpen, onDismiss }) {
-  const words = useWords();
-  const { t } = words;
-  return (
-    <Dialog
-      icon="account-check"
-      title={t('participants.knownTitle')}
-      text={t('participants.knownText', {
-        name: fullName(participant),
-        id: participant.programId,
-        birthDate: describeValue('birthDate', participant, words),
-      })}
-      onDismiss={onDismiss}
-    >
-      <Button
-        label={t('participants.openRecord')}
-        onPress={() => onOpen(participant.id)}
-      />
-      <Button
-        kind="secondary"
-        label={t('participants.lookAgain')}
-        onPress={onDismiss}
-      />
-      <Button
-        kind="plain"
-        label={t('participants.saveAnyway')}
-        onPress={saveAnyway}
-      />
-    </Dialog>
-  );
-}
 
 export function RegistrationForm({ formKey, form, person }) {
   const words = useWords();

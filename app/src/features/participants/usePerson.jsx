@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, Screen } from '../../components/index.js';
+import { EmptyState, PendingScreen, Screen } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
 
 /** A participant with their forms. `data` is null when the phone does not have them. */
@@ -12,18 +12,14 @@ export const usePerson = participantId =>
 /** The screen while usePerson has nobody to show. */
 export function PersonPending({ data, error }) {
   const { t } = useTranslation();
-  const reason = error ? 'unreadable' : data === null && 'gone';
+  if (error || data !== null) return <PendingScreen error={error} />;
   return (
     <Screen>
-      {reason ? (
-        <EmptyState
-          icon="account-question"
-          title={t(`participants.${reason}`)}
-          text={t('participants.goBack')}
-        />
-      ) : (
-        <Loading />
-      )}
+      <EmptyState
+        icon="account-question"
+        title={t('participants.gone')}
+        text={t('participants.goBack')}
+      />
     </Screen>
   );
 }

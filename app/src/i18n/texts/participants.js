@@ -38,7 +38,6 @@ export default {
     imageCount: '{{count}} ภาพ',
     scanNext: 'สแกนคนถัดไป',
     gone: 'ไม่มีผู้เข้าร่วมคนนี้ในเครื่องแล้ว',
-    unreadable: 'อ่านข้อมูลไม่ได้',
     goBack: 'โปรดกลับไปค้นหาอีกครั้ง',
   },
   en: {
@@ -83,7 +82,6 @@ export default {
     imageCount_other: '{{count}} images',
     scanNext: 'Scan the next person',
     gone: 'This participant is no longer on the phone',
-    unreadable: 'The records could not be read',
     goBack: 'Go back and search again.',
   },
 };
