@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { v7 as newId } from 'uuid';
 import { sweepImageFiles } from '../database/images.js';
 import { downloadAll } from './download.js';
 import { createLine } from './line.js';
@@ -80,8 +81,9 @@ export function createSyncEngine(store, { api, files, sleep = wait }) {
       oneAtATime.runExclusive(async () => {
         line.requireOpen();
         const run = newRun(onProgress);
-        const entry = await startLogEntry(store, direction);
-        runningId = entry.id;
+        // Set first, since screens read the log as soon as the entry is written.
+        runningId = newId();
+        const entry = await startLogEntry(store, runningId, direction);
         let error;
         try {
           await syncOrRecover(run, work);

@@ -1,10 +1,8 @@
-import { v7 as newId } from 'uuid';
-
 const KEPT = 50;
 
 /** The entry reads "interrupted" until it is finished, which is the truth if the app is killed. */
-export async function startLogEntry(store, direction) {
-  const entry = { id: newId(), direction, startedAt: store.timestamp() };
+export async function startLogEntry(store, id, direction) {
+  const entry = { id, direction, startedAt: store.timestamp() };
   await store.transact(tx =>
     tx.run(
       [

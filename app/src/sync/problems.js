@@ -7,6 +7,8 @@ import { differingFields } from './compare.js';
 import { haveSameNationalId } from './twins.js';
 
 const STAFF_FIELDS = ['editedBy', 'registeredBy'];
+// Sending the same file again cannot mend these.
+const FILE_FAULTS = ['file_missing', 'image_too_large', 'not_a_jpeg'];
 
 /** The participant that a record is about, as {id, programId, firstName, lastName, birthDate}. */
 export async function personOf(db, { type, data }) {
@@ -59,7 +61,8 @@ export function waysOut({ type, data, unsent }, user) {
     ? ['send_as_me']
     : [];
   if (type === 'image') {
-    return [...asMe, 'retry', ...(unsent.serverCopy ? takeServers : ['drop'])];
+    const retry = FILE_FAULTS.includes(reason) ? [] : ['retry'];
+    return [...asMe, ...retry, ...(unsent.serverCopy ? takeServers : ['drop'])];
   }
   const canDrop = !unsent.serverCopy && reason !== 'invalid';
   return [

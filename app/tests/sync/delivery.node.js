@@ -203,6 +203,16 @@ test('syncs run one at a time, and one cut off by a kill is logged as interrupte
   ]);
 });
 
+test('the log leaves out the sync that is under way', async () => {
+  const phone = await testPhone(server, 'officer');
+  const reads = [];
+  const stopReading = phone.subscribe(() => reads.push(phone.sync.log()));
+  await phone.sync.download();
+  stopReading();
+  const shown = (await Promise.all(reads)).flat();
+  assert.deepEqual(shown.map(outcomeOf), [['ok', undefined]]);
+});
+
 test("a colleague's unsent work is credited to them, also when the next user edits it", async () => {
   const phone = await testPhone(server, 'officer');
   const first = phone.session.user.id;

@@ -69,6 +69,17 @@ test('a dead line fails one image and leaves the others pending, after the findi
   assert.equal((await onServer(visit.id)).status, 'submitted');
 });
 
+test('an image whose file is gone can only be discarded', async () => {
+  const {
+    phone,
+    ids: [id],
+  } = await visitWithImages(1);
+  phone.files.stored.delete(id);
+  await phone.sync.upload();
+  const { reason, waysOut } = await phone.problems.get(id);
+  assert.deepEqual([reason, waysOut], ['file_missing', ['drop']]);
+});
+
 test('an upload cut off by a killed app goes again', async () => {
   const { phone, visit } = await visitWithImages(1);
   await new Promise(resolve => {
