@@ -21,6 +21,9 @@ test("runs on the phone's SQLite version, with safe settings", async () => {
   expect(await database.query('PRAGMA synchronous')).toEqual([
     { synchronous: 2 },
   ]);
+  expect(await database.query('PRAGMA page_size')).toEqual([
+    { page_size: 16384 },
+  ]);
   expect(await database.query('PRAGMA temp_store')).toEqual([
     { temp_store: 2 },
   ]);
