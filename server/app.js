@@ -3,7 +3,7 @@ import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { notFound, replyWithError } from './http/errors.js';
-import { installGate } from './http/gate.js';
+import { installGate, needs } from './http/gate.js';
 import { validatorCompiler } from './http/validation.js';
 import portal from './portal/index.js';
 import authRoutes from './routes/auth.js';
@@ -97,8 +97,6 @@ export async function buildServer({
   app.register(imageRoutes);
   app.register(openapiRoutes);
   app.register(portal, { prefix: '/portal', codeWaivedFor });
-  app.get('/', { config: { access: 'visit' } }, (request, reply) =>
-    reply.redirect('/portal'),
-  );
+  app.get('/', needs('visit'), (request, reply) => reply.redirect('/portal'));
   return app;
 }

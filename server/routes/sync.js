@@ -4,11 +4,12 @@ import {
   lostCommitsRequest,
   uploadRequest,
 } from '../../protocol/requestSchemas.js';
+import { needs } from '../http/gate.js';
 import { downloadPage } from '../sync/download.js';
 import { lastCommit, lostCommits } from '../sync/history.js';
 import { uploadChanges } from '../sync/upload.js';
 
-const config = { access: 'useRecords' };
+const { config } = needs('useRecords');
 const decompress = { requestEncodings: ['gzip', 'identity'] };
 
 export default async function syncRoutes(app) {
