@@ -51,8 +51,8 @@ test('a change to a form submitted meanwhile waits for a supervisor, who reopens
   await handOver(phone, 'supervisor');
   await openProblem(phone, participant.programId);
   await choose(phone, 'reopen');
-  await phone.field('sync.reopenReason').fill('Asked again');
-  await phone.tap('sync.reopen');
+  await phone.field('forms.reopenReason').fill('Asked again');
+  await phone.tap('forms.reopenConfirm');
   await uploadChoices(phone);
 
   const [{ status, smoking }] = await onServer('baselineForms', {
@@ -78,6 +78,7 @@ test("work by an account that the server no longer knows is sent in a colleague'
   await handOver(phone, 'officer2');
   await upload(phone, 'partial');
   await openProblem(phone, '93001');
+  await phone.see('sync.unknownAuthor');
   await choose(phone, 'send_as_me');
   await uploadChoices(phone);
   const [{ registeredBy }] = await onServer('participants', {

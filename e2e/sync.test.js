@@ -81,6 +81,8 @@ test('a sync goes on when the officer leaves the screen, and only one runs', asy
   await phone.see('sync.stage.download');
   assert.ok(await phone.button('sync.upload').isDisabled());
   await phone.checkAccessibility();
+  const failure = phone.page.getByText(phone.t('sync.result.down.failed'));
+  assert.equal(await failure.count(), 0);
 
   await leaveSync(phone);
   resume();

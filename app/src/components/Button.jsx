@@ -40,7 +40,7 @@ export function Button({
       disabled={disabled}
       onPress={() => busy || press()}
       style={[
-        tw`flex-row items-center gap-2 rounded-xl border px-4 py-2.5`,
+        tw`flex-row items-center gap-2 rounded-xl border px-4 py-2`,
         { backgroundColor: ground, borderColor: edge },
         disabled && tw`opacity-50`,
         style,

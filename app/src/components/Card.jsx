@@ -9,9 +9,13 @@ export function Card({ title, icon, tone, right, style, children, ...rest }) {
   return (
     <View style={[styles.card, tw`gap-4 p-4`, style]} {...rest}>
       {title && (
-        <View style={tw`flex-row items-center gap-3`}>
+        <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
           {icon && <IconDisc name={icon} tone={tone} size={36} />}
-          <Text role="heading" variant="heading" style={tw`flex-1`}>
+          <Text
+            role="heading"
+            variant="heading"
+            style={tw`shrink grow basis-32`}
+          >
             {title}
           </Text>
           {right}

@@ -5,18 +5,25 @@ import { tw, useTheme } from '../theme/index.js';
 import { Button } from './Button.jsx';
 import { IconDisc } from './Icon.jsx';
 import { Overlay } from './Overlay.jsx';
-import { Text } from './Text.jsx';
+import { Text, TightText } from './Text.jsx';
 
-/** Side by side with the last at the left, or one under another when they do not fit. */
+/** Two stand side by side if they fit, the first at the right. They stay in view while the text scrolls. */
 const Buttons = ({ buttons }) => (
-  <View style={tw`mt-2 flex-row-reverse flex-wrap gap-3`}>
-    {buttons.map(button => (
-      <Button
-        key={button.label}
-        style={tw`min-w-28 max-w-full grow`}
-        {...button}
-      />
-    ))}
+  <View
+    style={tw.style(
+      'gap-3 px-6 pb-6 pt-3',
+      buttons.length === 2 && 'flex-row-reverse flex-wrap',
+    )}
+  >
+    <TightText>
+      {buttons.map(button => (
+        <Button
+          key={button.label}
+          style={tw`min-w-28 max-w-full grow`}
+          {...button}
+        />
+      ))}
+    </TightText>
   </View>
 );
 
@@ -59,14 +66,18 @@ export function Dialog({
         ]}
       >
         <ScrollView
+          // A keyboard needs a stop here, to scroll a long text.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-3 p-6`}
+          contentContainerStyle={tw`gap-3 px-6 pb-1 pt-6`}
         >
           <View style={tw`items-center gap-2`}>
             {icon && <IconDisc name={icon} tone={tone} size={80} />}
-            <Text role="heading" variant="title" style={tw`text-center`}>
-              {title}
-            </Text>
+            <TightText>
+              <Text role="heading" variant="title" style={tw`text-center`}>
+                {title}
+              </Text>
+            </TightText>
             {!!text && (
               <Text color="muted" style={tw`text-center`}>
                 {text}
@@ -74,8 +85,8 @@ export function Dialog({
             )}
           </View>
           {children}
-          {actions && <Buttons buttons={[...actions, dismissal]} />}
         </ScrollView>
+        <Buttons buttons={[...actions, dismissal]} />
       </View>
     </Overlay>
   );

@@ -10,7 +10,7 @@ export function Pill({ label, tone = 'neutral', icon, strong, style }) {
   return (
     <View
       style={[
-        tw`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-0.5`,
+        tw`max-w-full flex-row items-center gap-1 rounded-full px-2.5`,
         { backgroundColor: tones[tone][strong ? 'fill' : 'ground'] },
         style,
       ]}

@@ -1,9 +1,10 @@
 import { Platform, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { tw, useTheme } from '../theme/index.js';
+import { TYPE, tw, useTheme } from '../theme/index.js';
 import { useCovered } from './Coverable.jsx';
 import { Field } from './Field.jsx';
 import { Icon } from './Icon.jsx';
+import { useMostScale } from './Text.jsx';
 
 /** Props for a date. A pad of digits alone has nothing to put between day, month and year. */
 export const DATE_KEYPAD = {
@@ -60,14 +61,17 @@ export function TextField({
           value={value ?? ''}
           error={!!error}
           editable={!readOnly && !covered}
+          maxFontSizeMultiplier={useMostScale()}
           // Participants' details stay out of the keyboard's and the system's suggestions.
           autoComplete="off"
           autoCorrect={false}
           {...(onBrand ? underlined(colors) : outlined(colors, readOnly))}
           contentStyle={tw.style(
+            onBrand && 'h-12',
             icon && 'pl-11',
             right && 'pr-12',
             input.multiline && 'min-h-24 py-3',
+            input.multiline && { lineHeight: TYPE.body.lineHeight },
           )}
           {...input}
         />

@@ -35,13 +35,13 @@ export function Toast({ text, tone, onDone }) {
       pointerEvents="none"
       style={[
         tw`absolute left-14 right-2 items-center`,
-        { top: top + 5 },
+        { top: top + 8 },
         slide,
       ]}
     >
       <View
         style={[
-          tw`w-full max-w-[480px] flex-row items-center gap-2 rounded-xl p-3`,
+          tw`w-full max-w-[480px] flex-row items-center gap-2 rounded-xl px-3 py-2`,
           styles.raised,
           { backgroundColor: tones[tone].fill },
         ]}

@@ -8,5 +8,6 @@ export const useToast = () => useContext(Feedback).toast;
 /** `await confirm({title, text, action, cancel, danger, icon})` is true if the user chose `action`. */
 export const useConfirm = () => useContext(Feedback).confirm;
 
+/** The key of the text for an error that has none of its own. */
 export const failureKey = error =>
   error?.code === 'storage_full' ? 'common.storageFull' : 'common.failed';

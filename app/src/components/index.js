@@ -18,6 +18,6 @@ export { Screen } from './Screen.jsx';
 export { SearchField } from './SearchField.jsx';
 export { SearchSheet } from './SearchSheet.jsx';
 export { Tappable } from './Tappable.jsx';
-export { Text, TightText } from './Text.jsx';
+export { Text, TIGHT_SCALE, TightText } from './Text.jsx';
 export { DATE_KEYPAD, TextField } from './TextField.jsx';
 export { Tile, TileRow } from './Tile.jsx';

@@ -44,7 +44,7 @@ export function paletteFor(dark) {
   const toneOf = hue =>
     named({
       ground: `${hue}-${hue === 'gray' ? pick(200, 700) : pick(100, 900)}`,
-      ink: `${hue}-${pick(800, 100)}`,
+      ink: `${hue}-${pick(800, 200)}`,
       fill: `${hue}-${hue === 'blue' ? 600 : 700}`,
     });
   const tones = Object.fromEntries(

@@ -11,14 +11,14 @@ const face = (weight, fontSize, lineHeight) => ({
   lineHeight,
 });
 
-// The lines are tall because Thai stacks a tone mark on a vowel.
+// Thai stacks a tone mark on a vowel, up to 1.29 em in Sarabun. A line under 1.7 em cuts it off.
 export const TYPE = {
-  display: face('bold', 26, 40),
-  title: face('bold', 20, 32),
-  heading: face('bold', 18, 28),
-  strong: face('bold', 16, 26),
-  label: face('semibold', 16, 26),
-  body: face('regular', 16, 26),
-  smallLabel: face('semibold', 14, 22),
-  small: face('regular', 14, 22),
+  display: face('bold', 26, 45),
+  title: face('bold', 20, 35),
+  heading: face('bold', 18, 32),
+  strong: face('bold', 16, 28),
+  label: face('semibold', 16, 28),
+  body: face('regular', 16, 28),
+  smallLabel: face('semibold', 14, 24),
+  small: face('regular', 14, 24),
 };

@@ -6,7 +6,7 @@ import { tw, useTheme } from '../../theme/index.js';
 import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { Mark } from './Mark.jsx';
 
-const ECHO_SIZES = [260, 420, 580];
+const ECHO_SIZES = [260, 420, 580, 740, 900];
 
 /** Rings that spread from the top edge, as sound does from a probe. */
 function Echoes() {
@@ -98,20 +98,6 @@ export function BrandPage({ title, text, children }) {
           </View>
         </View>
       </ScrollView>
-    </View>
-  );
-}
-
-export function Curtain() {
-  const { colors } = useTheme();
-  return (
-    <View
-      style={[
-        tw`flex-1 items-center justify-center`,
-        { backgroundColor: colors.brandGround },
-      ]}
-    >
-      <Mark size={96} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 import { arabicDigits } from '../../../../protocol/text.js';
-import { Text } from '../../components/index.js';
+import { Text, TIGHT_SCALE } from '../../components/index.js';
 import { useAction } from '../../hooks/index.js';
 import { PIN_LENGTH } from '../../session/pin.js';
 import { TYPE, tw, useTheme } from '../../theme/index.js';
@@ -29,7 +29,7 @@ export function PinEntry({ label, error, onBrand, onPin }) {
         type="numeric"
         numberOfDigits={PIN_LENGTH}
         onFilled={submit}
-        textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.3 }}
+        textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: TIGHT_SCALE }}
         textInputProps={{
           'aria-label': label,
           // Its defaults would offer codes from text messages.

@@ -1,6 +1,6 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useSelector } from 'react-redux';
 import {
   Banner,
   Button,
@@ -10,23 +10,25 @@ import {
   Text,
 } from '../../components/index.js';
 import { donationUrl } from '../../device/buildSettings';
-import { selectOnline } from '../../store/onlineSlice.js';
+import { watchConnection } from '../../device/network';
 import { tw } from '../../theme/index.js';
 
 export default function DonateScreen() {
   const { t } = useTranslation();
-  const online = useSelector(selectOnline);
+  // Not Home's badge, which is about our server: the foundation's page is elsewhere.
+  const [connected, setConnected] = useState(true);
+  useEffect(() => watchConnection(setConnected), []);
   return (
     <Screen
       footer={
         <>
-          {!online && (
+          {!connected && (
             <Banner tone="warning" icon="wifi-off" text={t('donate.offline')} />
           )}
           <Button
             icon="open-in-new"
             label={t('donate.open')}
-            onPress={() => online && Linking.openURL(donationUrl)}
+            onPress={() => connected && Linking.openURL(donationUrl)}
           />
         </>
       }

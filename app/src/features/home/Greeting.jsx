@@ -18,7 +18,6 @@ function SyncBadge({ unsent, onPress }) {
   const isOnline = useSelector(selectOnline);
   return (
     <Tappable
-      testID="sync-badge"
       accessibilityHint={t('home.openSync')}
       onPress={onPress}
       style={tw`items-end gap-1`}

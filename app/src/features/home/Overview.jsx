@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Tile, TileRow } from '../../components/index.js';
+import { Banner, Tile, TileRow } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
 import { ExpiryBanner } from '../auth/ExpiryBanner.jsx';
+import { OpenSyncButton } from '../participants/OpenSyncButton.jsx';
 import { problemCount } from '../sync/problemCount.js';
 import { Greeting } from './Greeting.jsx';
 
-function SyncAdvice({ status, onPress }) {
+function SyncAdvice({ status }) {
   const { t } = useTranslation();
   const count = problemCount(status);
   if (count === 0 && status.lastDownloadAt) return null;
@@ -17,7 +18,7 @@ function SyncAdvice({ status, onPress }) {
         count,
       })}
     >
-      <Button kind="secondary" label={t('home.openSync')} onPress={onPress} />
+      <OpenSyncButton />
     </Banner>
   );
 }
@@ -27,11 +28,13 @@ export function Overview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: status } = useLiveQuery(phone => phone.sync.status(), []);
-  const openSync = () => navigation.navigate('Sync');
 
   return (
     <>
-      <Greeting unsent={status?.unsent} onOpenSync={openSync} />
+      <Greeting
+        unsent={status?.unsent}
+        onOpenSync={() => navigation.navigate('Sync')}
+      />
       <ExpiryBanner />
       <TileRow>
         <Tile
@@ -46,7 +49,7 @@ export function Overview() {
           onPress={() => navigation.navigate('ParticipantForm')}
         />
       </TileRow>
-      {status && <SyncAdvice status={status} onPress={openSync} />}
+      {status && <SyncAdvice status={status} />}
     </>
   );
 }

@@ -26,7 +26,7 @@ function Edge({ edge, frame, thickness, onChange }) {
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onChange(withEdgeMoved(frame, edge, inward * STEPS[actionName]))
       }
-      style={[tw`absolute`, strip, { [edge]: 0 }]}
+      style={[tw`absolute ${edge}-0`, strip]}
     />
   );
 }

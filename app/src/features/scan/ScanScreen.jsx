@@ -4,75 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { parseQrPayload } from '../../../../protocol/identifiers.js';
-import {
-  Banner,
-  Button,
-  Dialog,
-  IconButton,
-  Text,
-  TightText,
-  useCovered,
-} from '../../components/index.js';
+import { Button, Dialog, useCovered } from '../../components/index.js';
 import QrCamera from '../../device/QrCamera';
 import { useAction, usePhone } from '../../hooks/index.js';
 import { DARK, tw, useTheme } from '../../theme/index.js';
 import { ManualEntry } from './ManualEntry.jsx';
+import { TopBar } from './TopBar.jsx';
+import { Viewfinder } from './Viewfinder.jsx';
 
 const WRONG_CODE_MS = 3000;
-
-function TopBar({ hint, onClose }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        tw`flex-row items-center gap-2 pb-3 pl-3 pr-15`,
-        { paddingTop: top + 12, backgroundColor: colors.backdrop },
-      ]}
-    >
-      <IconButton
-        icon="close"
-        color="onFill"
-        label={t('common.close')}
-        onPress={onClose}
-        style={tw`border border-white/40 bg-black/40`}
-      />
-      <TightText>
-        <View style={tw`flex-1 items-center`}>
-          <Text role="heading" variant="heading" color="onFill">
-            {t('scan.title')}
-          </Text>
-          <Text variant="small" color="onFill" style={tw`text-center`}>
-            {hint}
-          </Text>
-        </View>
-      </TightText>
-    </View>
-  );
-}
-
-function Viewfinder({ isWrong }) {
-  const { t } = useTranslation();
-  return (
-    <View style={tw`min-h-60 flex-1 items-center justify-center`}>
-      <View
-        style={[
-          tw`h-56 w-56 rounded-3xl border-4`,
-          // It must show on a white form, as well as in a dim room.
-          { borderColor: tw.color(isWrong ? 'red-500' : 'blue-500') },
-        ]}
-      />
-      {isWrong && (
-        <Banner
-          tone="danger"
-          text={t('scan.notParticipant')}
-          style={tw`absolute inset-x-0 bottom-0`}
-        />
-      )}
-    </View>
-  );
-}
 
 export default function ScanScreen({ navigation }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import {
   fieldLabel,
 } from '../../utils/describeRecord.js';
 import { useWords } from '../../utils/useWords.js';
-import { disputesSuspicion } from './suspicion.js';
+import { disputesSuspicion } from './alarms.js';
 
 const SIDES = ['local', 'server'];
 

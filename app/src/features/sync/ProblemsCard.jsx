@@ -4,23 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Pill } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
 import { tw } from '../../theme/index.js';
+import { alarmOf } from './alarms.js';
 import { RecordRow } from './RecordRow.jsx';
 import { SamePeople } from './SamePeople.jsx';
-import { disputesSuspicion } from './suspicion.js';
 import { causeKey } from './wording.js';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
 
-function alarmKey(problem) {
-  if (problem.differentPeople) return 'sync.differentPeople.title';
-  return disputesSuspicion(problem) ? 'sync.suspicion.title' : null;
+function ProblemRow({ problem }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const alarm = alarmOf(problem);
+  return (
+    <RecordRow
+      person={problem.person}
+      type={problem.type}
+      tone={alarm ? 'danger' : 'warning'}
+      note={t(alarm ? `sync.${alarm}.title` : causeKey(problem))}
+      onPress={() => navigation.navigate('Conflict', { id: problem.id })}
+    />
+  );
 }
 
 /** Conflicts, refusals and failed images. */
 export function ProblemsCard({ total }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [limit, setLimit] = useState(FIRST_ROWS);
   const { data: problems = [] } = useLiveQuery(
     phone => phone.problems.list(limit),
@@ -37,14 +46,7 @@ export function ProblemsCard({ total }) {
     >
       <SamePeople />
       {problems.map(problem => (
-        <RecordRow
-          key={problem.id}
-          person={problem.person}
-          type={problem.type}
-          tone={alarmKey(problem) ? 'danger' : 'warning'}
-          note={t(alarmKey(problem) ?? causeKey(problem))}
-          onPress={() => navigation.navigate('Conflict', { id: problem.id })}
-        />
+        <ProblemRow key={problem.id} problem={problem} />
       ))}
       {total > limit && (
         <Button

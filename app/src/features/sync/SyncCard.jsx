@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatInstant } from '../../../../protocol/dates.js';
-import { Banner, Button, Card, FactGrid } from '../../components/index.js';
+import {
+  Banner,
+  Button,
+  Card,
+  FactGrid,
+  TightText,
+} from '../../components/index.js';
 import { selectSite } from '../../store/sessionSlice.js';
 import { runSync, selectSync } from '../../store/syncSlice.js';
 import { tw } from '../../theme/index.js';
@@ -29,30 +35,33 @@ export function SyncCard({ status: { lastDownloadAt, unsent } }) {
   );
 
   return (
-    <Card icon="hospital-building" title={site?.name}>
-      <FactGrid
-        facts={[
-          {
-            label: t('sync.lastDownload'),
-            value: lastDownloadAt
-              ? formatInstant(lastDownloadAt, i18n.language)
-              : t('sync.never'),
-          },
-          {
-            label: t('sync.waiting'),
-            value: t('sync.waitingCount', { count: unsent }),
-          },
-        ]}
-      />
-      {!lastDownloadAt && !running && (
-        <Banner title={t('sync.firstTitle')} text={t('sync.firstText')} />
-      )}
-      <View style={tw`flex-row flex-wrap gap-3`}>
-        {button('down', 'download')}
-        {button('up', 'upload')}
-      </View>
-      {running && <SyncProgress direction={running} progress={progress} />}
-      {outcome && <SyncOutcome entry={outcome} />}
-    </Card>
+    // With larger text, the outcome would land out of sight under the buttons.
+    <TightText>
+      <Card icon="hospital-building" title={site?.name}>
+        <FactGrid
+          facts={[
+            {
+              label: t('sync.lastDownload'),
+              value: lastDownloadAt
+                ? formatInstant(lastDownloadAt, i18n.language)
+                : t('sync.never'),
+            },
+            {
+              label: t('sync.waiting'),
+              value: t('sync.waitingCount', { count: unsent }),
+            },
+          ]}
+        />
+        {!lastDownloadAt && !running && (
+          <Banner title={t('sync.firstTitle')} text={t('sync.firstText')} />
+        )}
+        <View style={tw`flex-row flex-wrap gap-3`}>
+          {button('down', 'download')}
+          {button('up', 'upload')}
+        </View>
+        {running && <SyncProgress direction={running} progress={progress} />}
+        {outcome && <SyncOutcome entry={outcome} />}
+      </Card>
+    </TightText>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../../components/index.js';
 import { usePhone } from '../../hooks/index.js';
-import { losesSuspicion } from './suspicion.js';
+import { losesSuspicion } from './alarms.js';
 import { unsettledKey } from './wording.js';
 
 const FORMS = {

@@ -6,6 +6,8 @@ const known = (group, code) => (code in texts.en[group] ? code : 'unknown');
 
 export const errorKey = code => `sync.error.${known('error', code)}`;
 
+export const isKnownCause = reason => reason in texts.en.cause;
+
 /** The short cause of a conflict, a refusal or a failed image. */
 export const causeKey = ({ outcome, reason }) =>
   outcome === 'failed'

@@ -4,7 +4,7 @@ export default {
     menu: 'เมนู',
     greeting: 'สวัสดี {{name}}',
     search: 'ค้นหาด้วยรหัส ชื่อ หรือเลขบัตรประชาชน 4 ตัวท้าย',
-    searchHint: 'รหัส ชื่อ หรือเลขบัตร 4 ตัวท้าย',
+    searchHint: 'รหัส ชื่อ เลขบัตร 4 ตัวท้าย',
     scan: 'สแกน QR',
     newParticipant: 'ลงทะเบียนใหม่',
     pending: 'รอส่ง {{count}}',

@@ -104,7 +104,7 @@ export default {
     form_locked: 'The form was already submitted',
     program_id_taken: 'Another site uses this ID',
     wrong_site: 'Belongs to another site',
-    missing_parent: 'The server lacks what it belongs to',
+    missing_parent: 'It waits for another record',
     invalid: 'Something needs correcting',
     too_many_images: 'The visit has too many images',
     image_too_large: 'The image is too large',
@@ -128,8 +128,7 @@ export default {
     invalid: 'The server did not accept it as it is.',
     too_many_images: `The server already holds ${imagesPerVisit} images of this visit. Delete one and try again, or discard this one.`,
     image_too_large: 'Discard it and add the picture again.',
-    not_a_jpeg:
-      'Try again. If that fails, discard it and add the picture again.',
+    not_a_jpeg: 'Discard it and add the picture again.',
     file_missing:
       'It is no longer on this phone. Discard it and add the picture again.',
     unknown: `Try again. ${ASK_ADMIN}`,
@@ -152,8 +151,8 @@ export default {
     being_sent: 'This is being sent. Finish an upload, then choose.',
     different_people: 'The national IDs differ, so nothing was merged.',
   },
-  reopenReason: 'Reason (optional)',
-  reopen: 'Reopen',
+  unknownAuthor:
+    'The server does not know the account that entered this. You can send it in your own name.',
   drop: {
     question: 'Discard this from the phone?',
     consequence: `It will not be sent. Its text can be read for ${DAYS} days.`,
@@ -180,14 +179,14 @@ export default {
     title: '{{count}} people were registered twice',
     text: 'Their national IDs match, but some details differ.',
     open: 'Settle them together',
-    question: 'Whose details are kept for all {{count}}?',
+    question: 'Whose details are kept for these {{count}} people?',
     consequence: `The forms from both phones stay. The other details can be read for ${DAYS} days.`,
     done: '{{count}} people settled',
   },
   rejected: {
     kept: `Each can be read for ${DAYS} days.`,
     none: 'No copies',
-    local: 'This phone’s copy · {{when}}',
-    server: 'The server’s copy · {{when}}',
+    local: 'This phone’s copy\n{{when}}',
+    server: 'The server’s copy\n{{when}}',
   },
 };

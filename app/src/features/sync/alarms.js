@@ -11,3 +11,9 @@ export function losesSuspicion(problem, way) {
   const loser = { keep_local: server, reopen: server, keep_server: local }[way];
   return !!loser && disputesSuspicion(problem) && isSuspected(loser);
 }
+
+/** The name of the texts that warn of a choice with grave results, or null. */
+export function alarmOf(problem) {
+  if (problem.differentPeople) return 'differentPeople';
+  return disputesSuspicion(problem) ? 'suspicion' : null;
+}

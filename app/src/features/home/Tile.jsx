@@ -1,1 +1,0 @@
-export { Tile, TileRow } from '../../components/index.js';
