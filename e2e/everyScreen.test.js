@@ -23,21 +23,37 @@ function measure() {
     node.scrollWidth > node.clientWidth + 1 ||
     node.scrollHeight > node.clientHeight + 1 ||
     node.getBoundingClientRect().right > innerWidth + 1;
+  // Android cuts a text at the edge of its line. A browser cuts an input at that of its font.
+  const pen = document.createElement('canvas').getContext('2d');
+  function losesToneMarks(node) {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(node);
+    if (!node.matches('input'))
+      return !(parseFloat(lineHeight) >= 1.7 * parseFloat(fontSize));
+    pen.font = `100px ${fontFamily}`;
+    const word = pen.measureText('ผึ้ง');
+    return word.actualBoundingBoxAscent > word.fontBoundingBoxAscent;
+  }
   const scrolling = shown.filter(
     node => getComputedStyle(node).overflowY === 'auto',
   );
   return {
     words: texts.map(node => node.innerText).join('\n'),
     cut: texts.filter(isCut).map(node => node.innerText),
+    cramped: shown
+      .filter(
+        node => node.matches('[style*="Sarabun"]') && losesToneMarks(node),
+      )
+      .map(node => node.ariaLabel ?? node.innerText),
     room: Math.max(0, ...scrolling.map(node => node.clientHeight)),
   };
 }
 
 async function checkLayout(phone, name) {
-  const { words, cut, room } = await phone.page.evaluate(measure);
+  const { words, cut, cramped, room } = await phone.page.evaluate(measure);
   assert.ok(words, name);
   assert.deepEqual(words.replace(/\S+@\S+/g, '').match(RAW_CODE), null, name);
   assert.deepEqual(cut, [], `${name} cuts text`);
+  assert.deepEqual(cramped, [], `${name} has no room for tone marks`);
   // The notice of a failed save takes the form's room on purpose.
   if (name !== 'failed-save')
     assert.ok(room >= LEAST_ROOM, `${name} leaves ${room}`);

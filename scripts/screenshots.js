@@ -27,7 +27,7 @@ import {
   SUSPECTED_FINDINGS,
 } from '../server/demo/madeUpRecords.js';
 
-const SCREEN = { viewport: { width: 390, height: 780 }, scale: 2 };
+const SCREEN = { viewport: { width: 390, height: 820 }, scale: 2 };
 const TOAST_MS = 3200;
 const RIPPLE_MS = 700;
 
