@@ -1,6 +1,9 @@
 @font-face {
   font-family: Sarabun-Regular;
   font-weight: 100 900;
+  /* A field cuts its text at the font's own line, which is too low for Thai tone marks. */
+  ascent-override: 130%;
+  descent-override: 45%;
   src: url('@expo-google-fonts/sarabun/400Regular/Sarabun_400Regular.ttf');
 }
 
