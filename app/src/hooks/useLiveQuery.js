@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useCallback, useState } from 'react';
 import { usePhone } from './usePhone.js';
 
@@ -8,6 +9,7 @@ const PAUSE_MS = 100;
 /**
  * Runs `query(phone)` while the screen is focused, and again after each change to the database.
  * `loading` is true until the answer for these `deps` is in; until then `data` is the last answer.
+ * An answer that equals the last one draws nothing again, so it must be plain data.
  */
 export function useLiveQuery(query, deps) {
   const phone = usePhone();
@@ -30,7 +32,10 @@ export function useLiveQuery(query, deps) {
           error => ({ error }),
         );
         if (!wanted) return;
-        setAnswer(last => ({ ...last, ...outcome, ask }));
+        setAnswer(last => {
+          const next = { ...last, ...outcome, ask };
+          return isEqual(next, last) ? last : next;
+        });
         if (changed) pause = setTimeout(run, PAUSE_MS);
         else running = false;
       }

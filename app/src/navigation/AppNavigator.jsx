@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../theme/index.js';
 import { Header } from './Header.jsx';
@@ -16,7 +16,7 @@ const SYNC_OVER_HOME = {
 // A browser's history would keep the titles, and one may be a participant's name.
 const NO_PAGE_TITLE = { enabled: false };
 
-export function AppNavigator({ startsAtSync }) {
+export const AppNavigator = memo(function Navigator({ startsAtSync }) {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
   const theme = useMemo(
@@ -45,4 +45,4 @@ export function AppNavigator({ startsAtSync }) {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

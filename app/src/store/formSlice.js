@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 
 /**
  * The forms on screen, each under its route's key. A national ID is never put here.
@@ -50,7 +51,8 @@ const slice = createSlice({
       if (revision === form.revision) form.unsaved = {};
     }),
     formReread: inOpenForm((form, { stored, revision }) => {
-      if (revision === form.revision) form.stored = stored;
+      const isNews = !isEqual(original(form).stored, stored);
+      if (isNews && revision === form.revision) form.stored = stored;
     }),
     formMoved: inOpenForm((form, { stored }) => {
       const { problems, revision } = form;

@@ -1,10 +1,14 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 
 // A mirror of the session's public state, which holds neither the token nor the site key.
 const slice = createSlice({
   name: 'session',
   initialState: { stage: 'starting', user: null, site: null, workspace: null },
-  reducers: { sessionChanged: (state, { payload }) => payload },
+  reducers: {
+    sessionChanged: (state, { payload }) =>
+      isEqual(original(state), payload) ? state : payload,
+  },
 });
 
 export const { sessionChanged } = slice.actions;

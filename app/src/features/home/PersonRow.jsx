@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { IconDisc, Pill, Tappable, Text } from '../../components/index.js';
@@ -62,4 +63,4 @@ export const PersonRow = memo(function Row({ person, onOpen }) {
       </View>
     </Tappable>
   );
-});
+}, isEqual);
