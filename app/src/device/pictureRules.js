@@ -31,7 +31,7 @@ async function hasMarkAfter(file, mark, first) {
   return false;
 }
 
-export async function isWholeJpeg(file) {
+async function isWholeJpeg(file) {
   if (!(await startsWith(file, JPEG_START))) {
     return false;
   }

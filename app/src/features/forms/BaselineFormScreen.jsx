@@ -6,11 +6,16 @@ import { ChoiceQuestion, NoteQuestion } from './questions.jsx';
 export default function BaselineFormScreen() {
   const { t } = useTranslation();
   return (
-    <FormScreen type="baselineForm" findStored={person => person.baseline}>
-      <Card icon="clipboard-text-outline" title={t('forms.section.history')}>
-        <NoteQuestion field="notes" hint={t('forms.hint.notes')} />
-        <ChoiceQuestion field="flukeHistory" />
-      </Card>
+    <FormScreen
+      type="baselineForm"
+      findStored={person => person.baseline}
+      top={
+        <Card icon="clipboard-text-outline" title={t('forms.section.history')}>
+          <NoteQuestion field="notes" hint={t('forms.hint.notes')} />
+          <ChoiceQuestion field="flukeHistory" />
+        </Card>
+      }
+    >
       <Card icon="fish" title={t('forms.section.habits')}>
         <ChoiceQuestion field="rawFishFreq" />
         <ChoiceQuestion field="alcohol" />

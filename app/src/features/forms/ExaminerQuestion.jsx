@@ -11,7 +11,7 @@ const MOST_IN_A_ROW = 6;
 export function ExaminerQuestion() {
   const { t, staff } = useWords();
   const user = useSelector(selectUser);
-  const { record, readOnly, choose } = useContext(Filling);
+  const { record, readOnly, actions } = useContext(Filling);
 
   const isUser = option => option.value === user.id;
   const isChosen = option => option.value === record.examinerId;
@@ -46,7 +46,7 @@ export function ExaminerQuestion() {
           title={t('fields.label.examinerId')}
           options={everyone}
           value={record.examinerId}
-          onChange={examinerId => choose({ examinerId })}
+          onChange={examinerId => actions.choose({ examinerId })}
           onDismiss={() => setSearching(false)}
         />
       )}

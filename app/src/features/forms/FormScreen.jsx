@@ -1,22 +1,39 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { hasProblems } from '../../../../protocol/problems.js';
 import { Screen } from '../../components/index.js';
+import { useLeaveGuard } from '../../hooks/index.js';
 import { formClosed, selectForm } from '../../store/formSlice.js';
 import { PersonStrip } from '../participants/PersonStrip.jsx';
 import { StatusPill } from '../participants/pills.jsx';
 import { PersonPending, usePerson } from '../participants/usePerson.jsx';
+import { BelowTheFold } from './BelowTheFold.jsx';
 import { FormButtons } from './FormButtons.jsx';
 import { FormNotice, SaveFailure } from './notices.jsx';
-import { openForm, rereadForm, saveAnswers } from './formThunks.js';
+import {
+  isSafeToLeave,
+  openForm,
+  rereadForm,
+  saveAnswers,
+  wouldLoseWork,
+} from './formThunks.js';
 import { Filling } from './questions.jsx';
 import { useFilling } from './useFilling.js';
 
-function OpenForm({ formKey, form, person, beforeComplete, children }) {
+// By itself, since a guard's component is drawn again whenever any screen's guard changes.
+function LeaveGuard({ formKey, atRisk }) {
+  const dispatch = useDispatch();
+  useLeaveGuard(atRisk, () => dispatch(isSafeToLeave(formKey)));
+  return null;
+}
+
+function OpenForm({ formKey, form, person, beforeComplete, top, children }) {
   const filling = useFilling(formKey, form);
   const { record } = filling;
   return (
     <Filling.Provider value={filling}>
+      <LeaveGuard formKey={formKey} atRisk={wouldLoseWork(form)} />
       <Screen
         scrollRef={filling.scrollRef}
         top={
@@ -38,20 +55,25 @@ function OpenForm({ formKey, form, person, beforeComplete, children }) {
         }
       >
         <FormNotice record={record} />
-        {children}
+        {top}
+        <BelowTheFold atOnce={hasProblems(form.problems)}>
+          {children}
+        </BelowTheFold>
       </Screen>
     </Filling.Provider>
   );
 }
 
 /**
- * The frame of a baseline form or a visit, whose questions are its children.
+ * The frame of a baseline form or a visit, whose questions are `top`, which fills a phone's
+ * screen, and then its children.
  * `findStored(person)` picks the record to open; without one the form starts blank.
  */
 export function FormScreen({
   type,
   findStored,
   beforeComplete = () => true,
+  top,
   children,
 }) {
   const { key, params } = useRoute();
@@ -73,7 +95,7 @@ export function FormScreen({
     );
   });
 
-  // `person` is read anew after every change to the database.
+  // `person` holds the forms, so it changes whenever this one does.
   useEffect(() => {
     dispatch(rereadForm(key));
   }, [dispatch, key, person]);
@@ -88,7 +110,7 @@ export function FormScreen({
 
   if (!person || !form) return <PersonPending {...lookup} />;
   return (
-    <OpenForm formKey={key} {...{ form, person, beforeComplete }}>
+    <OpenForm formKey={key} {...{ form, person, beforeComplete, top }}>
       {children}
     </OpenForm>
   );

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useCallback, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceQuestion, Filling, TextQuestion } from './questions.jsx';
 
@@ -7,13 +7,19 @@ const MANY = 4;
 
 export function MassQuestions() {
   const { t } = useTranslation();
-  const { record, texts, choose } = useContext(Filling);
+  const { record, texts, actions } = useContext(Filling);
   const isTyped = record.massCount >= MANY || 'massCount' in texts;
   const hasMass =
     record.massCount > 0 ||
     (isTyped && record.massCount === null) ||
     record.massMaxSizeMm > 0 ||
     record.massSegments.length > 0;
+
+  const chooseCount = useCallback(
+    massCount =>
+      (isTyped && massCount === MANY) || actions.choose({ massCount }),
+    [actions, isTyped],
+  );
 
   const counts = [
     { value: 0, label: t('forms.noMass') },
@@ -25,9 +31,7 @@ export function MassQuestions() {
       <ChoiceQuestion
         field="massCount"
         options={counts}
-        onChange={massCount =>
-          (isTyped && massCount === MANY) || choose({ massCount })
-        }
+        onChange={chooseCount}
         {...(isTyped && { value: MANY, error: undefined })}
       />
       {isTyped && (

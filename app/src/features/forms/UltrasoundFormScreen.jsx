@@ -43,23 +43,30 @@ export default function UltrasoundFormScreen({ route }) {
         visits.find(visit => visit.id === route.params.formId)
       }
       beforeComplete={beforeComplete}
+      top={
+        <>
+          <Card>
+            <TextQuestion
+              field="examDate"
+              icon="calendar"
+              {...DATE_KEYPAD}
+              placeholder={t('participants.dayPattern')}
+              selectTextOnFocus
+            />
+            <ExaminerQuestion />
+          </Card>
+          <NormalShortcut />
+          <Card icon="radar" title={t('forms.section.liver')}>
+            <ChoiceQuestion
+              field="liverEcho"
+              hint={t('forms.hint.liverEcho')}
+            />
+            <MassQuestions />
+            <ChoiceQuestion field="ductDilatation" />
+          </Card>
+        </>
+      }
     >
-      <Card>
-        <TextQuestion
-          field="examDate"
-          icon="calendar"
-          {...DATE_KEYPAD}
-          placeholder={t('participants.dayPattern')}
-          selectTextOnFocus
-        />
-        <ExaminerQuestion />
-      </Card>
-      <NormalShortcut />
-      <Card icon="radar" title={t('forms.section.liver')}>
-        <ChoiceQuestion field="liverEcho" hint={t('forms.hint.liverEcho')} />
-        <MassQuestions />
-        <ChoiceQuestion field="ductDilatation" />
-      </Card>
       <Card icon="magnify-scan" title={t('forms.section.otherOrgans')}>
         <ChoiceQuestion field="gallbladder" />
         <ChoiceQuestion field="kidney" />

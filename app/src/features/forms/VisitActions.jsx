@@ -37,7 +37,7 @@ function Outcome({ record }) {
 /** The button gives its place to the outcome, so that the questions below do not move under a finger. */
 export function NormalShortcut() {
   const { t } = useWords();
-  const { record, texts, readOnly, choose } = useContext(Filling);
+  const { record, texts, readOnly, actions } = useContext(Filling);
   const answers =
     !readOnly && !('massCount' in texts) && normalAnswersFor(record);
   return (
@@ -47,7 +47,7 @@ export function NormalShortcut() {
           kind="secondary"
           icon="check-all"
           label={t('forms.allNormal')}
-          onPress={() => choose(answers)}
+          onPress={() => actions.choose(answers)}
           style={tw`grow`}
         />
       ) : (

@@ -16,7 +16,7 @@ import { answersIn, unreadableTexts } from './typedAnswers.js';
 
 export const recordIn = form => ({ ...form.stored, ...form.unsaved });
 
-export const hasUnsaved = form => Object.keys(form.unsaved).length > 0;
+const hasUnsaved = form => Object.keys(form.unsaved).length > 0;
 
 export const wouldLoseWork = form =>
   hasUnsaved(form) || hasProblems(unreadableTexts(form));
@@ -95,13 +95,16 @@ export const isSafeToLeave = key =>
       (await dispatch(saveAnswers(key))) && !hasProblems(unreadableTexts(form)),
   );
 
+/** Its screen closes next, so it is not drawn once more as read-only. */
+export const completeForm = key =>
+  onOpenForm(key, (form, dispatch, forms) =>
+    forms.complete(form.type, form.stored),
+  );
+
 const moveForm = (key, move) =>
   onOpenForm(key, async (form, dispatch, forms) => {
     dispatch(formMoved({ key, stored: await move(forms, form) }));
   });
-
-export const completeForm = key =>
-  moveForm(key, (forms, { type, stored }) => forms.complete(type, stored));
 
 export const editForm = key =>
   moveForm(key, (forms, { type, stored }) => forms.edit(type, stored.id));

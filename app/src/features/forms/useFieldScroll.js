@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 const MARGIN = 12;
@@ -28,14 +28,19 @@ export function useFieldScroll(initialProblems) {
     return () => cancelAnimationFrame(frame);
   }, [wanted, views]);
 
-  return {
-    scrollRef,
-    anchor: field => ({
+  const anchor = useCallback(
+    field => ({
       collapsable: false,
       ref: view => {
         views.set(field, view);
       },
     }),
+    [views],
+  );
+
+  return {
+    scrollRef,
+    anchor,
     scrollToFirst(problems) {
       Keyboard.dismiss();
       setWanted({ ...problems });

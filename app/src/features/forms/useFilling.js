@@ -1,16 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { hasProblems } from '../../../../protocol/problems.js';
 import { ruleProblems } from '../../../../protocol/recordRules.js';
 import { watchForeground } from '../../device/foreground';
-import { useLeaveGuard } from '../../hooks/index.js';
 import {
   chooseAnswers,
-  isSafeToLeave,
   recordIn,
   saveAnswers,
   typeAnswer,
-  wouldLoseWork,
 } from './formThunks.js';
 import { unreadableTexts } from './typedAnswers.js';
 import { useFieldScroll } from './useFieldScroll.js';
@@ -34,7 +31,22 @@ export function useFilling(key, form) {
     return watchForeground({ onLeave: save, onReturn: save });
   }, [dispatch, key]);
 
-  useLeaveGuard(wouldLoseWork(form), () => dispatch(isSafeToLeave(key)));
+  // These stay the same, so that an answer draws only the questions that it changes.
+  const actions = useMemo(
+    () => ({
+      anchor,
+      choose: answers => dispatch(chooseAnswers(key, answers)),
+      type(field, text) {
+        setTypingIn(field);
+        dispatch(typeAnswer(key, field, text));
+      },
+      endTyping() {
+        setTypingIn(null);
+        dispatch(saveAnswers(key));
+      },
+    }),
+    [anchor, dispatch, key],
+  );
 
   const record = recordIn(form);
   const unreadable = unreadableTexts(form);
@@ -56,17 +68,8 @@ export function useFilling(key, form) {
     texts: form.texts,
     readOnly: !record.canFillIn,
     scrollRef,
-    anchor,
     problemAt,
-    choose: answers => dispatch(chooseAnswers(key, answers)),
-    type(field, text) {
-      setTypingIn(field);
-      dispatch(typeAnswer(key, field, text));
-    },
-    endTyping() {
-      setTypingIn(null);
-      dispatch(saveAnswers(key));
-    },
+    actions,
     /** Whether the form can be completed. If not, it shows why. */
     check() {
       if (!hasProblems(obstacles)) return true;

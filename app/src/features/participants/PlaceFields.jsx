@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Icon, Tappable, Text } from '../../components/index.js';
@@ -5,7 +7,7 @@ import { useLiveQuery } from '../../hooks/index.js';
 import { tw, useTheme } from '../../theme/index.js';
 import { PLACE_FIELDS, suggestPlaces } from './placeSuggestions.js';
 
-function Suggestion({ place, onPick }) {
+const Suggestion = memo(function PlaceButton({ place, onPick }) {
   const { t } = useTranslation();
   const { ground, ink } = useTheme().tones.info;
   const [name, ...wider] = Object.values(place);
@@ -32,7 +34,7 @@ function Suggestion({ place, onPick }) {
       </Text>
     </Tappable>
   );
-}
+}, isEqual);
 
 /** `textField(name)` draws a field. Under each stand the site's places that match it. */
 export function PlaceFields({ texts, textField, onPick }) {

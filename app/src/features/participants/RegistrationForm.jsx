@@ -1,55 +1,43 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasProblems } from '../../../../protocol/problems.js';
 import {
   Button,
   Card,
-  Choice,
-  ChoiceRow,
   DATE_KEYPAD,
-  Field,
   ListRow,
   Screen,
-  TextField,
 } from '../../components/index.js';
 import { tw } from '../../theme/index.js';
-import {
-  answerOptions,
-  fieldLabel,
-  fullName,
-} from '../../utils/describeRecord.js';
-import { useWords } from '../../utils/useWords.js';
+import { fullName } from '../../utils/describeRecord.js';
+import { BelowTheFold } from '../forms/BelowTheFold.jsx';
 import { AlreadyHere } from './AlreadyHere.jsx';
 import { BirthDateEcho } from './BirthDateEcho.jsx';
 import { PersonStrip } from './PersonStrip.jsx';
 import { PlaceFields } from './PlaceFields.jsx';
+import { ConsentField, SexField, TypedField } from './registrationFields.jsx';
 import { useNextKey } from './useNextKey.js';
 import { useRegistration } from './useRegistration.js';
 
 const DIGITS = { inputMode: 'numeric' };
 
 export function RegistrationForm({ formKey, form, person }) {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useTranslation();
   const registration = useRegistration(formKey, form);
-  const { anchor, change, idHolder, known } = registration;
-  const { texts, problems } = form;
+  const { anchor, texts, change, idHolder, known } = registration;
   const nextKey = useNextKey();
   const [asksNationalId, setAsksNationalId] = useState(form.isNew);
 
-  const common = field => ({
-    label: fieldLabel(field, words),
-    error: problems[field] && t(`problems.${problems[field]}`),
-    required: true,
+  const stateOf = field => ({
+    field,
+    value: texts[field],
+    problem: form.problems[field],
+    onChange: change,
   });
   const textField = (field, input, below) => (
     <View {...anchor(field)} style={tw`gap-1`}>
-      <TextField
-        {...common(field)}
-        {...nextKey(field)}
-        value={texts[field]}
-        onChangeText={text => change({ [field]: text })}
-        {...input}
-      />
+      <TypedField {...stateOf(field)} nextKey={nextKey} {...input} />
       {below}
     </View>
   );
@@ -86,8 +74,6 @@ export function RegistrationForm({ formKey, form, person }) {
           textField('nationalId', {
             ...DIGITS,
             required: form.isNew,
-            value: registration.nationalId,
-            onChangeText: registration.changeNationalId,
           })
         ) : (
           <Button
@@ -99,12 +85,7 @@ export function RegistrationForm({ formKey, form, person }) {
         {textField('firstName')}
         {textField('lastName')}
         <View {...anchor('sex')}>
-          <ChoiceRow
-            {...common('sex')}
-            options={answerOptions('sex', words)}
-            value={texts.sex}
-            onChange={sex => change({ sex })}
-          />
+          <SexField {...stateOf('sex')} />
         </View>
         {textField(
           'birthDate',
@@ -113,24 +94,18 @@ export function RegistrationForm({ formKey, form, person }) {
         )}
       </Card>
 
-      <Card icon="map-marker-outline" title={t('participants.contact')}>
-        <PlaceFields {...{ texts, textField }} onPick={change} />
-        {textField('phone', { inputMode: 'tel', required: false })}
-      </Card>
+      <BelowTheFold atOnce={hasProblems(form.problems)}>
+        <Card icon="map-marker-outline" title={t('participants.contact')}>
+          <PlaceFields {...{ texts, textField }} onPick={change} />
+          {textField('phone', { inputMode: 'tel', required: false })}
+        </Card>
 
-      <Card>
-        <View {...anchor('consentGiven')}>
-          <Field {...common('consentGiven')}>
-            <Choice
-              role="checkbox"
-              label={t('participants.consent')}
-              checked={texts.consentGiven}
-              invalid={Boolean(problems.consentGiven)}
-              onPress={() => change({ consentGiven: !texts.consentGiven })}
-            />
-          </Field>
-        </View>
-      </Card>
+        <Card>
+          <View {...anchor('consentGiven')}>
+            <ConsentField {...stateOf('consentGiven')} />
+          </View>
+        </Card>
+      </BelowTheFold>
 
       {known && (
         <AlreadyHere

@@ -12,13 +12,14 @@ const searchable = text => cleanLine(text ?? '').toLowerCase();
 export function suggestPlaces(places, field, texts) {
   const fields = PLACE_FIELDS.slice(PLACE_FIELDS.indexOf(field));
   const nameOf = place => fields.map(name => place[name] ?? '').join('\t');
+  const typedName = nameOf(texts);
   const wanted = searchable(texts[field]);
 
   const found = new Map();
   for (const place of places) {
     if (!place[field].toLowerCase().includes(wanted)) continue;
     const name = nameOf(place);
-    if (name === nameOf(texts)) return [];
+    if (name === typedName) return [];
     if (found.size < MOST) found.set(name, place);
   }
   return [...found.values()].map(place =>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 // A run of typed fields ends where a tap is due: at the sex, the suggested places and the consent.
 const NEXT = {
@@ -13,16 +13,19 @@ const NEXT = {
 /** Answers the props that make a field's return key move on, since the keyboard hides the next field. */
 export function useNextKey() {
   const [inputs] = useState(() => new Map());
-  return field => ({
-    ref: input => {
-      inputs.set(field, input);
-    },
-    ...(NEXT[field] && {
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      // The national ID is not shown when a participant is edited.
-      onSubmitEditing: () =>
-        (inputs.get(NEXT[field]) ?? inputs.get('firstName')).focus(),
+  return useCallback(
+    field => ({
+      ref: input => {
+        inputs.set(field, input);
+      },
+      ...(NEXT[field] && {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        // The national ID is not shown when a participant is edited.
+        onSubmitEditing: () =>
+          (inputs.get(NEXT[field]) ?? inputs.get('firstName')).focus(),
+      }),
     }),
-  });
+    [inputs],
+  );
 }

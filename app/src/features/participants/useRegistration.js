@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useConfirm, useToast } from '../../components/index.js';
@@ -22,8 +22,9 @@ export function useRegistration(key, form) {
   const [known, setKnown] = useState(null);
   const isDone = useRef(false);
 
+  const texts = { ...form.texts, nationalId };
   const changed = Object.fromEntries(
-    Object.entries({ ...form.texts, nationalId }).filter(
+    Object.entries(texts).filter(
       ([field, text]) => (text || '') !== (form.initial[field] || ''),
     ),
   );
@@ -36,8 +37,7 @@ export function useRegistration(key, form) {
 
   async function store(confirmed) {
     if (form.isNew) {
-      const typed = { ...form.texts, nationalId };
-      open((await participants.register(form.id, typed, { confirmed })).id);
+      open((await participants.register(form.id, texts, { confirmed })).id);
     } else {
       await participants.update(form.id, changed, { confirmed });
       isDone.current = true;
@@ -78,12 +78,23 @@ export function useRegistration(key, form) {
     }
   }
 
+  const change = useCallback(
+    typed => {
+      const hasDigits = 'nationalId' in typed;
+      if (hasDigits) setNationalId(typed.nationalId);
+      const kept = hasDigits ? { ...typed, nationalId: '' } : typed;
+      dispatch(formChanged({ key, texts: kept }));
+    },
+    [dispatch, key],
+  );
+
   return {
     scrollRef,
     anchor,
     save,
     open,
-    nationalId,
+    texts,
+    change,
     /** Who already has the typed participant ID. */
     idHolder: form.problems.programId && idHolder,
     /** Who already has the typed national ID, and the way to go on all the same. */
@@ -91,11 +102,6 @@ export function useRegistration(key, form) {
     dismissKnown() {
       setKnown(null);
       scrollToFirst({ nationalId: 'national_id_known' });
-    },
-    change: texts => dispatch(formChanged({ key, texts })),
-    changeNationalId(text) {
-      setNationalId(text);
-      dispatch(formChanged({ key, texts: { nationalId: '' } }));
     },
   };
 }
