@@ -83,7 +83,7 @@ export function ImageTile({ image, syncing, onOpen, onRetry }) {
             onPress={onRetry}
           />
         )}
-      </TightText>{' '}
+      </TightText>
     </View>
   );
 }
