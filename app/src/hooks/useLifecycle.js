@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { clearTemporaryPictures } from '../device/files';
 import { watchForeground } from '../device/foreground';
 import { watchNetwork } from '../device/network';
 import { restoreLanguage } from '../i18n/savedLanguage.js';
@@ -14,6 +15,11 @@ export function useLifecycle() {
   const dispatch = useDispatch();
   const { session } = useServices();
   const [away, setAway] = useState(false);
+
+  // An app that was killed before a photo was saved has left the original, with its GPS tags.
+  useEffect(() => {
+    clearTemporaryPictures().catch(() => {});
+  }, []);
 
   useEffect(() => {
     const unsubscribe = session.subscribe(state =>
