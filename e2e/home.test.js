@@ -126,6 +126,7 @@ test('scrolling a long list reaches its last person', async () => {
     await phone.page.mouse.wheel(0, 600);
     await phone.page.waitForTimeout(50);
   }
+  assert.equal(await last.count(), 1);
   await last.click();
   await onDetail(phone);
 });

@@ -6,6 +6,7 @@ import { tw, useTheme } from '../theme/index.js';
 import { EmptyState } from './EmptyState.jsx';
 import { Icon } from './Icon.jsx';
 import { ListRow } from './ListRow.jsx';
+import { RowGap } from './RowGap.jsx';
 import { SearchField } from './SearchField.jsx';
 import { Sheet } from './Sheet.jsx';
 
@@ -51,7 +52,8 @@ export function SearchSheet({ title, options, value, onChange, onDismiss }) {
         data={options.filter(({ label }) => searchable(label).includes(wanted))}
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={tw`gap-2 pb-4 pt-1`}
+        contentContainerStyle={tw`pb-4 pt-1`}
+        ItemSeparatorComponent={RowGap}
         renderItem={row}
         ListEmptyComponent={
           <EmptyState

@@ -14,6 +14,7 @@ export { ListRow } from './ListRow.jsx';
 export { Overlay } from './Overlay.jsx';
 export { PendingScreen } from './PendingScreen.jsx';
 export { Pill } from './Pill.jsx';
+export { RowGap } from './RowGap.jsx';
 export { Screen } from './Screen.jsx';
 export { SearchField } from './SearchField.jsx';
 export { SearchSheet } from './SearchSheet.jsx';

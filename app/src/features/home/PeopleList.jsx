@@ -1,6 +1,7 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 import { bangkokDay } from '../../../../protocol/dates.js';
+import { RowGap } from '../../components/index.js';
 import { tw } from '../../theme/index.js';
 import { ListHeading } from './ListHeading.jsx';
 import { NobodyListed } from './NobodyListed.jsx';
@@ -37,10 +38,11 @@ export const PeopleList = memo(function List({ search, navigation }) {
       windowSize={5}
       maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={tw`gap-2 px-4 pb-4 pt-3`}
+      contentContainerStyle={tw`px-4 pb-4 pt-3`}
+      ItemSeparatorComponent={RowGap}
       ListHeaderComponent={
         search ? null : (
-          <View style={tw`gap-3`}>
+          <View style={tw`mb-2 gap-3`}>
             {overview}
             <ListHeading
               list={list}

@@ -5,6 +5,7 @@ import { formatInstant } from '../../../../protocol/dates.js';
 import {
   EmptyState,
   PendingScreen,
+  RowGap,
   Screen,
   Text,
 } from '../../components/index.js';
@@ -46,7 +47,8 @@ export function RejectedCopiesScreen({ navigation }) {
       <FlatList
         data={copies}
         renderItem={row}
-        contentContainerStyle={tw`gap-3 p-4`}
+        contentContainerStyle={tw`p-4`}
+        ItemSeparatorComponent={RowGap}
         onEndReached={() => copies.length === limit && setLimit(limit + PAGE)}
         ListEmptyComponent={
           <EmptyState
