@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { bangkokDay, DAY_MS, formatDay } from '../protocol/dates.js';
 import {
   editParticipant,
   fillBaseline,
@@ -13,6 +14,7 @@ import {
   reopen,
   tile,
 } from './support/capture.js';
+import { passDays } from './support/faults.js';
 import { readyPhone, syncFromHome, upload } from './support/sync.js';
 import { startWorld } from './support/world.js';
 
@@ -81,4 +83,18 @@ test('offline work survives a restart and reaches its own site alone, with dates
   }
   await otherSite.field('home.search').fill(PERSON.programId);
   await otherSite.see('home.empty.search');
+});
+
+test('a phone left open overnight has the new date and an empty worklist at the unlock', async () => {
+  const phone = await phoneAtHome(world);
+  await register(phone, { programId: '90077' });
+  await goHome(phone);
+  await phone.page.getByText('90077 ·').waitFor();
+
+  await phone.leaveAndReturn();
+  await passDays(phone, 1);
+  await phone.unlock();
+  const tomorrow = formatDay(bangkokDay(Date.now() + DAY_MS), 'en');
+  await phone.page.getByText(tomorrow, { exact: true }).waitFor();
+  await phone.see('home.empty.worklist');
 });
