@@ -58,3 +58,26 @@ test('after too many wrong passwords, the app says to wait', async () => {
   }
   await phone.see('auth.tooManyTries');
 });
+
+test('after a restore, sign-in says why it will not wipe the phone', async () => {
+  const phone = await world.newPhone({ language: 'th' });
+  await phone.signIn();
+  await phone.restart();
+  await phone.tap('auth.forgotPin');
+  // To the server, a site or a commit that it never had is the same as one that it lost.
+  const claim = holds =>
+    phone.page.route('**/auth/login', route =>
+      route.continue({
+        postData: { ...route.request().postDataJSON(), holds },
+      }),
+    );
+
+  await claim({ siteId: 'lost-site' });
+  await phone.submitPassword('officer');
+  await phone.see('auth.siteLost', { siteId: 'site-a' });
+  await phone.checkAccessibility();
+
+  await claim({ siteId: 'site-a', seen: 'AAAAAAAAAAAA' });
+  await phone.submitPassword('officerB');
+  await phone.see('auth.recordsLost');
+});
