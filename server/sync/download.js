@@ -37,7 +37,7 @@ async function countRecords(tx, range) {
   return rows[0].count;
 }
 
-/** One page as JSON text. Stored records are joined as they are, never parsed. */
+/** One page as the bytes of its JSON. Stored records are joined as they are, never parsed. */
 export async function downloadPage(tx, user, query) {
   const { siteId } = user;
   const from = readCursor(query.since);
@@ -81,8 +81,12 @@ export async function downloadPage(tx, user, query) {
     staffTag,
     staff: staffTag === query.staffTag ? null : staff,
   });
-  const lists = Object.values(ENTITIES).map(
-    ({ list }) => `"${list}":[${page[list] ?? ''}]`,
-  );
-  return `${envelope.slice(0, -1)},${lists.join(',')}}`;
+  const lists = Object.values(ENTITIES).flatMap(({ list }) => [
+    `,"${list}":[`,
+    page[list] ?? '',
+    ']',
+  ]);
+  const parts = [envelope.slice(0, -1), ...lists, '}'];
+  // As one text, it would be copied and measured twice more on its way out.
+  return Buffer.concat(parts.map(part => Buffer.from(part)));
 }
