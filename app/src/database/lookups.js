@@ -19,9 +19,12 @@ const WORKLIST = `
     UNION SELECT parent_id FROM baseline_forms WHERE is_open)
   ORDER BY ${NEXT_STEP} = 'done', registered_at DESC LIMIT ?4`;
 
+// Through this index, each person is met first at their latest suspected visit.
 const SUSPECTED = `
-  SELECT parent_id AS id, (SELECT COUNT(DISTINCT parent_id) FROM visits WHERE is_suspected) AS total
-  FROM visits WHERE is_suspected GROUP BY parent_id ORDER BY MAX(exam_date) DESC LIMIT ?`;
+  SELECT DISTINCT parent_id AS id,
+    (SELECT COUNT(DISTINCT parent_id) FROM visits WHERE is_suspected) AS total
+  FROM visits INDEXED BY suspected_visits_by_day WHERE is_suspected
+  ORDER BY exam_date DESC LIMIT ?`;
 
 // Steps from each place to the next in the index, where GROUP BY would read every participant.
 const PLACES = `

@@ -42,6 +42,9 @@ const MIGRATIONS = [
       result TEXT NOT NULL, message TEXT NOT NULL)`,
     'CREATE TABLE facts (id TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  [
+    'CREATE INDEX suspected_visits_by_day ON visits (exam_date, parent_id) WHERE is_suspected',
+  ],
 ];
 
 export async function migrate(db) {

@@ -168,3 +168,67 @@ test("the worklist holds today's people and open forms; suspected cases have the
     (await phone.participants.places()).map(place => place.village),
   ).toEqual(['บ้านล่าสุด', 'บ้านสมมติ']);
 });
+
+test('a suspected person is listed once, at their latest suspected visit', async () => {
+  const people = {};
+  for (const [programId, examDate] of [
+    ['10001', '2025-01-01'],
+    ['10002', '2026-01-01'],
+    ['10003', '2024-01-01'],
+    ['10001', '2027-01-01'],
+    ['10001', '2027-01-01'],
+  ]) {
+    people[programId] ??= await register({ programId }, ANYWAY);
+    await phone.forms.save(
+      'visit',
+      phone.forms.blank('visit', people[programId].id),
+      {
+        examDate,
+        conclusion: 'suspected_cca',
+      },
+    );
+  }
+  const { rows, total } = await phone.participants.suspected(2);
+  expect([idsOf(rows), total]).toEqual([['10001', '10002'], 3]);
+});
+
+test('the next step follows the forms, and those who are done come last', async () => {
+  const { id } = await register();
+  const steps = [];
+  const noteStep = async () =>
+    steps.push((await phone.participants.detail(id)).nextStep);
+  const fillIn = async (type, answers) => {
+    const draft = await phone.forms.save(
+      type,
+      phone.forms.blank(type, id),
+      answers,
+    );
+    await noteStep();
+    await phone.forms.complete(type, draft);
+    await noteStep();
+  };
+  await noteStep();
+  await fillIn('baselineForm', {
+    flukeHistory: 'never',
+    rawFishFreq: 'weekly',
+    alcohol: 'never',
+    smoking: 'never',
+    familyCca: false,
+    praziquantelUse: false,
+  });
+  await fillIn('visit', { ...normalAnswersFor({}), examinerId: 'nurse' });
+  expect(steps).toEqual([
+    'baseline',
+    'finish_baseline',
+    'ultrasound',
+    'finish_visit',
+    'done',
+  ]);
+
+  time -= 1000;
+  await register({ programId: '10001' }, ANYWAY);
+  expect(idsOf((await phone.participants.worklist()).rows)).toEqual([
+    '10001',
+    '00012',
+  ]);
+});
