@@ -28,7 +28,7 @@ async function visitsWithImageEdits(store) {
   return new Set(rows.map(row => row.parent_id));
 }
 
-export function parentIsReady({ type }, parent) {
+function parentIsReady({ type }, parent) {
   const opensImages = type === 'image' && parent?.unsent?.reopen;
   return parent?.data.version !== 0 && !opensImages;
 }

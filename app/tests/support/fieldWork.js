@@ -3,7 +3,7 @@ import { makeJpeg } from '../../../server/tests/support/records.js';
 
 // What an officer does on a test phone, with made-up people.
 
-export const BASELINE_ANSWERS = {
+const BASELINE_ANSWERS = {
   flukeHistory: 'never',
   rawFishFreq: 'weekly',
   alcohol: 'never',
