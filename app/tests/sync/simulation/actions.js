@@ -210,12 +210,14 @@ export const allowingRefusal = work =>
 
 const sync = direction => async (campaign, phone, step) => {
   const { faults, pick, variant } = step;
+  let isOver = false;
   const hooks = {
     meanwhile: () =>
       allowingRefusal(
         one(Object.values(OFFICER_WORK), variant)(campaign, phone, step),
       ),
-    kill: () => (phone.db.isDead = true),
+    // A page that was fetched ahead can arrive after its app has died, and must not kill the next.
+    kill: () => isOver || (phone.db.isDead = true),
   };
   let requests = 0;
   phone.fault = (config, send) => {
@@ -229,6 +231,7 @@ const sync = direction => async (campaign, phone, step) => {
     return FAULTS[fault](config, send, hooks);
   };
   await allowingRefusal(phone.sync[direction]({}));
+  isOver = true;
   phone.fault = null;
   if (phone.db.isDead) {
     phone.db.isDead = false;
