@@ -6,8 +6,9 @@ import missingOnHermes from './missingOnHermes.cjs';
 const HARMLESS = {
   // It defines the one with the other, and calls neither.
   '@noble/ciphers': ['TextDecoder', 'bytesToUtf8'],
-  // These two look before they use it.
+  // These look before they use it.
   axios: ['ReadableStream'],
+  fflate: ['TextDecoder'],
   uuid: ['crypto.randomUUID'],
   // It falls back to one/other plurals. The texts use no list or relative time format.
   i18next: [

@@ -36,7 +36,7 @@ export function createApi(options) {
       // Without this, axios parses the text again to see whether it is JSON.
       transformRequest: data => data,
       transferBytes: text.length,
-      mayGzip: true,
+      gzipped: true,
       isReply,
     });
   }

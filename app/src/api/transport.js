@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 import { ApiError } from './ApiError.js';
 
 const TIMEOUT_MS = 10_000;
@@ -54,12 +55,12 @@ function apiErrorOf(error, watch) {
   });
 }
 
-/** The app's one HTTP client. `gzip` is the device's, if it has one; `adapter` lets tests stand in for the line. */
+/** The app's one HTTP client. `adapter` lets tests stand in for the line. */
 export function createTransport({
   baseUrl,
   getToken,
   onUnauthorized,
-  gzip,
+  systemGzips = false,
   timeoutMs = TIMEOUT_MS,
   adapter,
 }) {
@@ -87,9 +88,9 @@ export function createTransport({
 
   http.interceptors.request.use(async config => {
     config.headers.set(await authorization());
-    if (gzip && config.mayGzip) {
+    if (config.gzipped) {
       config.headers.set('Content-Encoding', 'gzip');
-      config.data = await gzip(config.data);
+      if (!systemGzips) config.data = gzipSync(strToU8(config.data)).buffer;
     }
     return config;
   });

@@ -2,7 +2,7 @@ import { createApi } from '../api/client.js';
 import { deviceName, serverUrl } from '../device/buildSettings';
 import { openDatabase } from '../device/database';
 import * as files from '../device/files';
-import { gzip } from '../device/gzip';
+import { systemGzips } from '../device/gzip';
 import * as keychain from '../device/keychain';
 import { openPhone } from '../phone.js';
 import { createSession } from '../session/session.js';
@@ -15,7 +15,8 @@ export function createServices() {
     openDatabase,
     openPhone,
     deviceName,
-    connect: access => createApi({ baseUrl: serverUrl, gzip, ...access }),
+    connect: access =>
+      createApi({ baseUrl: serverUrl, systemGzips, ...access }),
     now: () => Date.now(),
   });
   return {

@@ -1,5 +1,7 @@
 // The API client on React Native's own XMLHttpRequest and FormData. Only the native networking module is faked.
 
+import { Buffer } from 'node:buffer';
+import { gunzipSync } from 'node:zlib';
 import { DeviceEventEmitter } from 'react-native';
 
 const mockNative = { sendRequest: jest.fn(), abortRequest: jest.fn() };
@@ -69,20 +71,23 @@ function gzipOn(OS) {
     jest.doMock('react-native', () => ({ Platform: { OS } }));
     device = require('../../src/device/gzip');
   });
-  return device.gzip;
+  return device;
 }
 
-// Android drops the label from any body that is not text.
+// Android gzips the text that it is handed. iOS sends gzipped bytes as they are.
 test.each([
-  ['android', 'gzip'],
-  ['ios', undefined],
-])('on %s, records go as text labelled %s', async (system, label) => {
-  const records = [{ changeId: 'a', data: { firstName: 'บุญมี' } }];
+  ['android', ({ string }) => string],
+  ['ios', ({ base64 }) => gunzipSync(Buffer.from(base64, 'base64'))],
+])('on %s, records leave gzipped and labelled so', async (system, textOf) => {
+  const records = [{ changeId: 'a', data: { notes: 'กินปลาดิบ 🐟' } }];
   const { sent, outcome } = await start(
-    createApi({ ...SERVER, gzip: gzipOn(system) }).upload(records),
+    createApi({ ...SERVER, ...gzipOn(system) }).upload(records),
   );
-  expect(sent.headers['content-encoding']).toBe(label);
-  expect(JSON.parse(sent.data.string)).toEqual({ records });
+  expect(sent.headers).toMatchObject({
+    'content-encoding': 'gzip',
+    'content-type': 'application/json',
+  });
+  expect(JSON.parse(textOf(sent.data))).toEqual({ records });
   answer(200, { results: [{ changeId: 'a' }] });
   expect(await outcome).toEqual({ results: [{ changeId: 'a' }] });
 });

@@ -1,4 +1,3 @@
-import { gzipSync } from 'node:zlib';
 import axios from 'axios';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../../server/demo/accounts.js';
 import { createApi } from '../../src/api/client.js';
@@ -81,7 +80,6 @@ export async function testPhone(
   const api = createApi({
     baseUrl: url,
     getToken: () => self.session?.token,
-    gzip: gzipSync,
     adapter(config) {
       self.requests.push(config.url);
       const send = () => overHttp(config);
