@@ -86,6 +86,7 @@ test('a morning of 30 people at a desk and in a scan room, both offline, ends wi
   const room = await readyPhone(world, 'officer2', {
     language: 'th',
     dark: true,
+    fontScale: 1.5,
     viewport: { width: 800, height: 1280 },
   });
 
