@@ -115,3 +115,17 @@ test('the day’s first normal exam takes 4 taps from the scan, and a second ask
     .getByRole('radio', { checked: true })
     .waitFor();
 });
+
+test('news that one form is complete does not stand over the next', async () => {
+  const phone = await newVisit();
+  await phone.tap('forms.allNormal');
+  await phone.tap('forms.complete');
+  await phone.see('forms.completed');
+
+  await tile(phone, 'baseline').click();
+  await phone.see('forms.section.history');
+  assert.equal(
+    await phone.page.getByText(phone.t('forms.completed')).count(),
+    0,
+  );
+});

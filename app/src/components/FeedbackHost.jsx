@@ -1,5 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { tw } from '../theme/index.js';
 import { Dialog } from './Dialog.jsx';
 import { Feedback } from './feedback.js';
 import { Toast } from './Toast.jsx';
@@ -46,6 +48,12 @@ export function FeedbackHost({ children }) {
   );
   const clearNews = useCallback(() => setNews(null), []);
 
+  // "Saved" must not stand over the next form. Answering false leaves the touch to its target.
+  function clearGoodNews() {
+    if (news?.tone === 'success') clearNews();
+    return false;
+  }
+
   function settle(agreed) {
     setQuestion(null);
     answer.current(agreed);
@@ -53,10 +61,12 @@ export function FeedbackHost({ children }) {
 
   return (
     <Feedback.Provider value={feedback}>
-      <Portal.Host>
-        {children}
-        {question && <Question {...question} onAnswer={settle} />}
-      </Portal.Host>
+      <View style={tw`flex-1`} onStartShouldSetResponderCapture={clearGoodNews}>
+        <Portal.Host>
+          {children}
+          {question && <Question {...question} onAnswer={settle} />}
+        </Portal.Host>
+      </View>
       {news && (
         <Toast
           key={news.id}
