@@ -77,3 +77,12 @@ export function readRecord(type, input, now) {
   const problems = ruleProblems(type, shaped.value, now);
   return hasProblems(problems) ? { problems } : shaped;
 }
+
+/** Cleans and checks the shape of one field. Answers {value} or {problem}. */
+export function readField(type, field, input) {
+  const { value, problems } = readWith(
+    RECORD_SCHEMAS[type].shape[field],
+    input,
+  );
+  return { value, problem: problems?.body };
+}

@@ -37,6 +37,8 @@ export const arabicDigits = text =>
 export const cleanLine = text =>
   arabicDigits(cleanNote(text)).replace(/\s+/g, ' ');
 
+export const searchable = text => cleanLine(text).toLowerCase();
+
 /** A typed number without its spaces and dashes. Other characters stay, to be refused. */
 export const cleanDigits = text =>
   arabicDigits(visible(text)).replace(NUMBER_SPACING, '');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { cleanLine } from '../../../protocol/text.js';
+import { searchable } from '../../../protocol/text.js';
 import { tw, useTheme } from '../theme/index.js';
 import { EmptyState } from './EmptyState.jsx';
 import { Icon } from './Icon.jsx';
@@ -9,8 +9,6 @@ import { ListRow } from './ListRow.jsx';
 import { RowGap } from './RowGap.jsx';
 import { SearchField } from './SearchField.jsx';
 import { Sheet } from './Sheet.jsx';
-
-const searchable = text => cleanLine(text).toLowerCase();
 
 /** Picks one of a long list of {value, label}. A pick calls `onChange`, then `onDismiss`. */
 export function SearchSheet({ title, options, value, onChange, onDismiss }) {

@@ -10,3 +10,11 @@ export class RecordError extends Error {
     Object.assign(this, { code, ...details });
   }
 }
+
+/** The value of a reading from protocol/, unless it has problems. */
+export function requireValid({ value, problems }) {
+  if (problems) {
+    throw new RecordError('invalid', { problems });
+  }
+  return value;
+}

@@ -11,15 +11,8 @@ import {
 } from '../../../protocol/visitAnswers.js';
 import { createdNow, differs, editedNow } from './edits.js';
 import { findEntry, withUnsent } from './entries.js';
-import { RecordError } from './RecordError.js';
+import { RecordError, requireValid } from './RecordError.js';
 import { formView } from './views.js';
-
-function valid({ value, problems }) {
-  if (problems) {
-    throw new RecordError('invalid', { problems });
-  }
-  return value;
-}
 
 /** Baseline forms and visits. `type` is 'baselineForm' or 'visit'. */
 export function formRecords(store) {
@@ -38,7 +31,7 @@ export function formRecords(store) {
       return requireThat('canFillIn', stored);
     }
     const parent = await tx.require('participant', form.participantId);
-    const blank = valid(
+    const blank = requireValid(
       readWith(RECORD_SCHEMAS[type], {
         ...form,
         participantId: parent.data.id,
@@ -100,7 +93,7 @@ export function formRecords(store) {
     save: (type, form, answers) =>
       store.transact(async tx => {
         const entry = await openEntry(tx, type, form);
-        const record = valid(
+        const record = requireValid(
           readWith(RECORD_SCHEMAS[type], answered(entry, answers)),
         );
         const isChanged = contentFields(type).some(field =>
@@ -132,7 +125,11 @@ export function formRecords(store) {
           status: 'complete',
           completedAt: store.timestamp(),
         };
-        return write(tx, entry, valid(readRecord(type, finished, store.now())));
+        return write(
+          tx,
+          entry,
+          requireValid(readRecord(type, finished, store.now())),
+        );
       }),
 
     /** Makes a complete form a draft again. */
@@ -146,7 +143,7 @@ export function formRecords(store) {
     reopen: (type, id, reason) =>
       move(type, id, 'canReopen', entry =>
         withUnsent(editedNow(store, entry, { status: 'reopened' }), {
-          reopen: valid(readWith(reopening, { reason })),
+          reopen: requireValid(readWith(reopening, { reason })),
         }),
       ),
 

@@ -4,15 +4,9 @@ import { readWith } from '../../../protocol/problems.js';
 import { RECORD_SCHEMAS } from '../../../protocol/recordSchemas.js';
 import { awaitsAnswer, createdNow, differs, editedNow } from './edits.js';
 import { entriesUnder, findEntry, syncStateOf } from './entries.js';
-import { RecordError } from './RecordError.js';
+import { RecordError, requireValid } from './RecordError.js';
 
-function checked(image) {
-  const { value, problems } = readWith(RECORD_SCHEMAS.image, image);
-  if (problems) {
-    throw new RecordError('invalid', { problems });
-  }
-  return value;
-}
+const checked = image => requireValid(readWith(RECORD_SCHEMAS.image, image));
 
 // An image that is not on the server yet is still the officer's to change.
 const canChange = (image, visit) =>

@@ -4,19 +4,9 @@ import {
   parsePhone,
   parseProgramId,
 } from '../../../protocol/identifiers.js';
-import { readWith } from '../../../protocol/problems.js';
-import { birthDateProblem } from '../../../protocol/recordRules.js';
-import { RECORD_SCHEMAS } from '../../../protocol/recordSchemas.js';
+import { birthDateProblem, readField } from '../../../protocol/recordRules.js';
 
-function bySchema(field) {
-  return typed => {
-    const { value, problems } = readWith(
-      RECORD_SCHEMAS.participant.shape[field],
-      typed,
-    );
-    return { value, problem: problems?.body };
-  };
-}
+const bySchema = field => typed => readField('participant', field, typed);
 
 function readBirthDate(typed, { registeredAt, now }) {
   const { value, problem } = parseDay(typed ?? '', { yearAlone: true });

@@ -1,5 +1,5 @@
 import { parseLookupId } from '../../../protocol/identifiers.js';
-import { cleanDigits, cleanLine } from '../../../protocol/text.js';
+import { cleanDigits, searchable } from '../../../protocol/text.js';
 
 // Each search answers rows of {id}.
 
@@ -29,7 +29,7 @@ async function withNumber({ db, secrets }, digits, limit) {
 }
 
 function withName({ db }, text, limit) {
-  const words = text.toLowerCase().split(' ').slice(0, MOST_WORDS);
+  const words = text.split(' ').slice(0, MOST_WORDS);
   const condition = words.map(() => 'instr(name, ?)').join(' AND ');
   return db.query(
     `SELECT id FROM participants WHERE ${condition} ORDER BY name LIMIT ?`,
@@ -43,6 +43,6 @@ export async function matching(store, typed, limit) {
   if (/^\d+$/.test(digits)) {
     return withNumber(store, digits, limit);
   }
-  const text = cleanLine(typed);
+  const text = searchable(typed);
   return text ? withName(store, text, limit) : [];
 }

@@ -4,7 +4,7 @@ import { readWith } from '../../../protocol/problems.js';
 import { reopening } from '../../../protocol/requestSchemas.js';
 import { authorNow, edited, editedNow } from '../database/edits.js';
 import { basedOn, clean, withUnsent } from '../database/entries.js';
-import { RecordError } from '../database/RecordError.js';
+import { RecordError, requireValid } from '../database/RecordError.js';
 import { keepRejectedCopy } from '../database/rejectedCopies.js';
 import { otherCopyOf, personOf, waysOut } from './problems.js';
 import { haveSameNationalId, mergeInto, settleTwins } from './twins.js';
@@ -74,10 +74,7 @@ export function problemChoices(store) {
     },
 
     reopen(tx, entry, { reason }) {
-      const { value: reopen, problems } = readWith(reopening, { reason });
-      if (problems) {
-        throw new RecordError('invalid', { problems });
-      }
+      const reopen = requireValid(readWith(reopening, { reason }));
       return sendOverServers(tx, entry, { reopen });
     },
 

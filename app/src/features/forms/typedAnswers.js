@@ -1,7 +1,6 @@
 import { parseDay } from '../../../../protocol/dates.js';
 import { parseWholeNumber } from '../../../../protocol/identifiers.js';
-import { readWith } from '../../../../protocol/problems.js';
-import { RECORD_SCHEMAS } from '../../../../protocol/recordSchemas.js';
+import { readField } from '../../../../protocol/recordRules.js';
 
 const PARSERS = {
   examDate: parseDay,
@@ -11,12 +10,7 @@ const PARSERS = {
 
 function readText(type, field, text) {
   const parsed = PARSERS[field]?.(text) ?? { value: text };
-  if (parsed.problem) return parsed;
-  const { value, problems } = readWith(
-    RECORD_SCHEMAS[type].shape[field],
-    parsed.value,
-  );
-  return { value, problem: problems?.body };
+  return parsed.problem ? parsed : readField(type, field, parsed.value);
 }
 
 /** A date or number that cannot be read is unanswered. A note that is too long stays as it was. */

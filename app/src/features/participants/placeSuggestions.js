@@ -1,9 +1,7 @@
-import { cleanLine } from '../../../../protocol/text.js';
+import { searchable } from '../../../../protocol/text.js';
 
 export const PLACE_FIELDS = ['village', 'district', 'province'];
 const MOST = 3;
-
-const searchable = text => cleanLine(text ?? '').toLowerCase();
 
 /**
  * Places that match what is typed in `field`, in the order given. Each holds that field and the
@@ -13,7 +11,7 @@ export function suggestPlaces(places, field, texts) {
   const fields = PLACE_FIELDS.slice(PLACE_FIELDS.indexOf(field));
   const nameOf = place => fields.map(name => place[name] ?? '').join('\t');
   const typedName = nameOf(texts);
-  const wanted = searchable(texts[field]);
+  const wanted = searchable(texts[field] ?? '');
 
   const found = new Map();
   for (const place of places) {
