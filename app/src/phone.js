@@ -3,12 +3,13 @@ import { siteSecrets } from '../../protocol/siteSecrets.js';
 import { formRecords } from './database/forms.js';
 import { imageRecords } from './database/images.js';
 import { participantLookups } from './database/lookups.js';
+import { outboxCounts } from './database/outbox.js';
 import { participantWrites } from './database/participants.js';
 import { RecordError } from './database/RecordError.js';
 import { dropOldRejectedCopies } from './database/rejectedCopies.js';
 import { migrate } from './database/schema.js';
 import { openStore } from './database/store.js';
-import { createSyncEngine, outboxCounts } from './sync/engine.js';
+import { createSyncEngine } from './sync/engine.js';
 import { problemLists } from './sync/problems.js';
 import { problemChoices } from './sync/settle.js';
 

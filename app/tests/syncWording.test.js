@@ -7,7 +7,7 @@ import {
 } from '../src/features/sync/wording.js';
 import { textsIn } from '../src/i18n/allTexts.js';
 import { i18n } from '../src/i18n/index.js';
-import { waysOut } from '../src/sync/problems.js';
+import { waysOut } from '../src/sync/waysOut.js';
 
 const { sync, images } = textsIn('en');
 

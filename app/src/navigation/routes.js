@@ -6,10 +6,8 @@ import BaselineFormScreen from '../features/forms/BaselineFormScreen.jsx';
 import UltrasoundFormScreen from '../features/forms/UltrasoundFormScreen.jsx';
 import SyncScreen from '../features/sync/SyncScreen.jsx';
 import ConflictScreen from '../features/sync/ConflictScreen.jsx';
-import {
-  RejectedCopiesScreen,
-  RejectedCopyScreen,
-} from '../features/sync/RejectedCopiesScreen.jsx';
+import RejectedCopiesScreen from '../features/sync/RejectedCopiesScreen.jsx';
+import RejectedCopyScreen from '../features/sync/RejectedCopyScreen.jsx';
 import ImageAddScreen from '../features/images/ImageAddScreen.jsx';
 import ImagesScreen from '../features/images/ImagesScreen.jsx';
 import ImageEditScreen from '../features/images/ImageEditScreen.jsx';

@@ -6,14 +6,6 @@ import {
 import { isFinished } from '../../../protocol/formStatus.js';
 import { frozen } from '../database/edits.js';
 
-/** Everything that an upload may try, as {id, type}: parents first, then oldest first. */
-export async function sendable(store) {
-  const rows = await store.db.query(
-    "SELECT id, type FROM outbox WHERE outcome IS NOT 'conflict' ORDER BY rowid",
-  );
-  return ENTITY_TYPES.flatMap(type => rows.filter(row => row.type === type));
-}
-
 /** An image that the server lacks goes as a file, not as a change. */
 export const needsFileUpload = ({ type, data }) =>
   type === 'image' && data.version === 0;

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { v7 as newId } from 'uuid';
 import { sweepImageFiles } from '../database/images.js';
+import { outboxCounts } from '../database/outbox.js';
 import { downloadAll } from './download.js';
 import { createLine } from './line.js';
 import { finishLogEntry, recentLog, startLogEntry } from './log.js';
@@ -9,18 +10,6 @@ import { settleTwins } from './twins.js';
 import { uploadAll } from './upload.js';
 
 const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
-
-/** `unsent` counts everything; the others are parts of it. `failed` are image files. */
-export async function outboxCounts(store) {
-  const [counts] = await store.db.query(
-    `SELECT COUNT(*) AS unsent,
-       COUNT(*) FILTER (WHERE outcome = 'conflict') AS conflicts,
-       COUNT(*) FILTER (WHERE outcome = 'refused') AS refusals,
-       COUNT(*) FILTER (WHERE outcome = 'failed') AS failed
-     FROM outbox`,
-  );
-  return counts;
-}
 
 async function downloadAndSettle(run) {
   await downloadAll(run);

@@ -1,8 +1,9 @@
 import { ApiError } from '../api/ApiError.js';
 import { frozen } from '../database/edits.js';
 import { withUnsent } from '../database/entries.js';
+import { sendable } from '../database/outbox.js';
 import { delivered, objected, unfrozen } from './answers.js';
-import { needsFileUpload, sendable } from './batches.js';
+import { needsFileUpload } from './batches.js';
 import { saysTheSame } from './compare.js';
 
 // These say nothing about the image, and end the whole upload.

@@ -6,8 +6,9 @@ import { authorNow, edited, editedNow } from '../database/edits.js';
 import { basedOn, clean, withUnsent } from '../database/entries.js';
 import { RecordError, requireValid } from '../database/RecordError.js';
 import { keepRejectedCopy } from '../database/rejectedCopies.js';
-import { otherCopyOf, personOf, waysOut } from './problems.js';
+import { otherCopyOf, personOf } from './problems.js';
 import { haveSameNationalId, mergeInto, settleTwins } from './twins.js';
+import { waysOut } from './waysOut.js';
 
 /** Our answers under the twin's identity. */
 function answersFor({ type, data }) {

@@ -1,8 +1,15 @@
 import { sql } from 'kysely';
+import { notFound } from '../../http/errors.js';
 import { matching, readPage } from './lists.js';
 
 export const siteWith = (tx, id) =>
   tx.selectFrom('sites').selectAll().where('id', '=', id).executeTakeFirst();
+
+export async function existingSite(tx, id) {
+  const site = await siteWith(tx, id);
+  if (!site) throw notFound();
+  return site;
+}
 
 export const searchSites = (tx, { search, after }) =>
   readPage(

@@ -6,6 +6,7 @@ import { Card, DATE_KEYPAD } from '../../components/index.js';
 import { ExaminerQuestion } from './ExaminerQuestion.jsx';
 import { FormScreen } from './FormScreen.jsx';
 import { MassQuestions } from './MassQuestions.jsx';
+import { NormalShortcut } from './NormalShortcut.jsx';
 import {
   ChoiceQuestion,
   Filling,
@@ -13,7 +14,7 @@ import {
   TextQuestion,
 } from './questions.jsx';
 import { useSecondVisitQuestion } from './useSecondVisitQuestion.js';
-import { NormalShortcut, VisitActions } from './VisitActions.jsx';
+import { VisitActions } from './VisitActions.jsx';
 
 function FollowUpQuestion() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { isSubmitted } from '../../../../protocol/formStatus.js';
 import { Banner, Button } from '../../components/index.js';
-import { OpenSyncButton } from '../participants/OpenSyncButton.jsx';
+import { OpenSyncButton } from '../sync/OpenSyncButton.jsx';
 import { saveAnswers } from './formThunks.js';
 
 const SETTLED_BY_SYNC = ['conflict', 'awaitsAnswer'];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Tile, TileRow } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
 import { ExpiryBanner } from '../auth/ExpiryBanner.jsx';
-import { OpenSyncButton } from '../participants/OpenSyncButton.jsx';
+import { OpenSyncButton } from '../sync/OpenSyncButton.jsx';
 import { problemCount } from '../sync/problemCount.js';
 import { Greeting } from './Greeting.jsx';
 

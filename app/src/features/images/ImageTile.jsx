@@ -9,7 +9,7 @@ import {
   TightText,
 } from '../../components/index.js';
 import { tw, useTheme } from '../../theme/index.js';
-import { OpenSyncButton } from '../participants/OpenSyncButton.jsx';
+import { OpenSyncButton } from '../sync/OpenSyncButton.jsx';
 import { causeKey, isKnownCause } from '../sync/wording.js';
 
 const STATES = {

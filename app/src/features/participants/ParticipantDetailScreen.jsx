@@ -14,7 +14,7 @@ import { tw } from '../../theme/index.js';
 import { describeField, describeValue } from '../../utils/describeRecord.js';
 import { useWords } from '../../utils/useWords.js';
 import { useSecondVisitQuestion } from '../forms/useSecondVisitQuestion.js';
-import { OpenSyncButton } from './OpenSyncButton.jsx';
+import { OpenSyncButton } from '../sync/OpenSyncButton.jsx';
 import { PersonStrip } from './PersonStrip.jsx';
 import { StatusPill, SyncPill } from './pills.jsx';
 import { PersonPending, usePerson } from './usePerson.jsx';

@@ -4,7 +4,8 @@ import { Button, Pill, Screen } from '../../components/index.js';
 import { ReopenQuestion } from '../forms/ReopenQuestion.jsx';
 import { PersonStrip } from '../participants/PersonStrip.jsx';
 import { Cause } from './Cause.jsx';
-import { Comparison, RecordFacts } from './Copies.jsx';
+import { Comparison } from './Comparison.jsx';
+import { RecordFacts } from './RecordFacts.jsx';
 import { useWaysOut } from './useWaysOut.js';
 import { WayButtons } from './WayButtons.jsx';
 

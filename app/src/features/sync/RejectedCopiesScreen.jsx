@@ -1,30 +1,22 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { formatInstant } from '../../../../protocol/dates.js';
 import {
   EmptyState,
   PendingScreen,
   RowGap,
   Screen,
-  Text,
 } from '../../components/index.js';
 import { useLiveQuery } from '../../hooks/index.js';
 import { tw, useTheme } from '../../theme/index.js';
-import { PersonStrip } from '../participants/PersonStrip.jsx';
-import { RecordFacts } from './Copies.jsx';
+import { useWords } from '../../utils/useWords.js';
 import { RecordRow } from './RecordRow.jsx';
+import { describeRejection } from './wording.js';
 
 const PAGE = 50;
 
-const noteOn = ({ side, rejectedAt }, { t, i18n }) =>
-  t(`sync.rejected.${side}`, {
-    when: formatInstant(rejectedAt, i18n.language),
-  });
-
-export function RejectedCopiesScreen({ navigation }) {
-  const translation = useTranslation();
-  const { t } = translation;
+export default function RejectedCopiesScreen({ navigation }) {
+  const words = useWords();
+  const { t } = words;
   const { styles } = useTheme();
   const [limit, setLimit] = useState(PAGE);
   const { data: copies, error } = useLiveQuery(
@@ -37,7 +29,7 @@ export function RejectedCopiesScreen({ navigation }) {
       person={copy.person}
       type={copy.type}
       tone="neutral"
-      note={noteOn(copy, translation)}
+      note={describeRejection(copy, words)}
       style={[styles.card, tw`p-3`]}
       onPress={() => navigation.navigate('RejectedCopy', { copy })}
     />
@@ -57,21 +49,6 @@ export function RejectedCopiesScreen({ navigation }) {
             text={t('sync.rejected.kept')}
           />
         }
-      />
-    </Screen>
-  );
-}
-
-export function RejectedCopyScreen({ route }) {
-  const translation = useTranslation();
-  const { copy } = route.params;
-  return (
-    <Screen top={copy.person && <PersonStrip person={copy.person} />}>
-      <Text color="muted">{noteOn(copy, translation)}</Text>
-      <RecordFacts
-        title={translation.t(`fields.type.${copy.type}`)}
-        type={copy.type}
-        record={copy.data}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { formatInstant } from '../../../../protocol/dates.js';
 import { failureKey } from '../../components/feedback.js';
 import texts from '../../i18n/texts/sync.js';
 
@@ -25,6 +26,10 @@ export const unsettledKey = error =>
   error.code in texts.en.unsettled
     ? `sync.unsettled.${error.code}`
     : failureKey(error);
+
+/** Whose copy was not kept, and when. */
+export const describeRejection = ({ side, rejectedAt }, { t, language }) =>
+  t(`sync.rejected.${side}`, { when: formatInstant(rejectedAt, language) });
 
 const TONES = { ok: 'success', partial: 'warning', failed: 'danger' };
 const COUNTS = ['received', 'sent', 'images', 'conflicts', 'refusals'];
