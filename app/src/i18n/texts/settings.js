@@ -2,7 +2,7 @@ export default {
   th: {
     title: 'ตั้งค่า',
     role: { officer: 'เจ้าหน้าที่', supervisor: 'หัวหน้าหน่วย' },
-    site: 'หน่วยคัดกรอง',
+    site: 'หน่วยบริการ',
     signedInUntil: 'ใช้ออฟไลน์ได้ถึง',
     language: 'ภาษา · Language',
     changePin: 'เปลี่ยน PIN',
