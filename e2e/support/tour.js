@@ -99,6 +99,7 @@ async function examine(phone, stop) {
   await phone.tap('common.back');
   await phone.tap('forms.complete');
   await onDetail(phone);
+  await phone.see('fields.answer.conclusion.suspected_cca');
   await stop('suspected-detail');
 
   await phone.tap('participants.images');
